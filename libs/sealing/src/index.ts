@@ -1,0 +1,4 @@
+export { base64 } from '@scure/base';
+export * from './binding';
+export type * from './cipher';
+export * from './sealed';
