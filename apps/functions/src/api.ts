@@ -1,0 +1,28 @@
+import { Refusal, REFUSAL_STATUS } from '@bim/domain';
+import { logFailure, runAction } from '@bim/server';
+import { HttpsError, onCall } from 'firebase-functions/https';
+import { setSecurityHeaders } from './headers';
+import { ALLOWED_ORIGINS, COMMON_OPTIONS } from './options';
+
+const CODE_BY_STATUS = { 400: 'invalid-argument', 403: 'permission-denied', 429: 'resource-exhausted', 503: 'unavailable' } as const;
+
+function toHttpsError(error: unknown): HttpsError {
+	if (error instanceof Refusal) {
+		return new HttpsError(CODE_BY_STATUS[REFUSAL_STATUS[error.reason]], error.message, {
+			reason: error.reason,
+			field: error.field,
+			message: error.message
+		});
+	}
+	logFailure('An action', error);
+	return new HttpsError('internal', 'The server met an unexpected fault.');
+}
+
+export const api = onCall({ ...COMMON_OPTIONS, cors: ALLOWED_ORIGINS, minInstances: Number(process.env.BIM_MIN_INSTANCES ?? 0) }, async (request) => {
+	if (request.rawRequest.res) setSecurityHeaders(request.rawRequest.res);
+	try {
+		return await runAction(request.auth?.token, request.data);
+	} catch (error) {
+		throw toHttpsError(error);
+	}
+});

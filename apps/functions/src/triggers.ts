@@ -1,0 +1,24 @@
+import type { AuditEntryDoc, MessageDoc } from '@bim/domain';
+import { toLoaded } from '@bim/domain';
+import * as server from '@bim/server';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { COMMON_OPTIONS } from './options';
+
+const RETRIED = { ...COMMON_OPTIONS, retry: true };
+
+export const messageCreated = onDocumentCreated(
+	{ ...RETRIED, document: 'orgs/{orgId}/conversations/{conversationId}/messages/{id}' },
+	({ params, data }) => data && server.messageCreated(new server.Org(params.orgId), toLoaded(params.id, data.data() as MessageDoc))
+);
+
+export const auditEntryCreated = onDocumentCreated(
+	{ ...RETRIED, document: 'orgs/{orgId}/audit/{id}' },
+	({ params, data }) => data && server.auditEntryCreated(new server.Org(params.orgId), toLoaded(params.id, data.data() as AuditEntryDoc))
+);
+
+export const jobCreated = onDocumentCreated({ ...COMMON_OPTIONS, document: 'orgs/{orgId}/jobs/{id}' }, ({ params }) =>
+	server.jobCreated(new server.Org(params.orgId), params.id)
+);
+
+export const sweep = onSchedule({ ...COMMON_OPTIONS, schedule: 'every 1 minutes', timeZone: 'UTC' }, server.sweep);

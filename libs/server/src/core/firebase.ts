@@ -1,0 +1,16 @@
+import { once } from 'es-toolkit';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+export const isEmulated = () => Boolean(process.env.FIRESTORE_EMULATOR_HOST);
+
+// Under the emulators, naming a service account keeps the SDK from asking Google's metadata server for one.
+export const firebaseApp = once(() =>
+	initializeApp({ projectId: process.env.GCLOUD_PROJECT, ...(isEmulated() && { serviceAccountId: 'emulator@example.test' }) })
+);
+export const firestore = once(() => getFirestore(firebaseApp()));
+export const auth = once(() => getAuth(firebaseApp()));
+
+/** Whether an error from Firestore (a gRPC status) or from Auth (an `auth/…` name) has this code. */
+export const hasCode = (error: unknown, code: number | string) => error instanceof Error && 'code' in error && error.code === code;

@@ -1,0 +1,23 @@
+import type { JobView } from '@bim/domain';
+import { forbidden } from '@bim/domain';
+import type { Subject } from '../core/subject';
+import type { JobDoc } from './job';
+import { jobsOf } from './job';
+
+function viewOf(id: string, { kind, state, counts, total, phase, error, createdAt, updatedAt }: JobDoc): JobView {
+	return { id, kind, state, counts, total, phase, error, createdAt: createdAt.toMillis(), updatedAt: updatedAt.toMillis() };
+}
+
+export const jobProgress: Subject = {
+	handlers: {
+		async 'job.get'({ org }, { jobId }) {
+			const job = (await jobsOf(org).doc(jobId).get()).data();
+			if (!job) throw forbidden();
+			return viewOf(jobId, job);
+		},
+		async 'job.latest'({ org }, { kind }) {
+			const [latest] = (await jobsOf(org).where('kind', '==', kind).orderBy('createdAt', 'desc').limit(1).get()).docs;
+			return { job: latest ? viewOf(latest.id, latest.data()) : null };
+		}
+	}
+};
