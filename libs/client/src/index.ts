@@ -1,0 +1,10 @@
+export * from './account';
+export * from './api';
+export * from './chat';
+export * from './connection';
+export type { DeviceLink } from './database';
+export type * from './device-storage';
+export type { Stop } from './listen';
+export * from './media';
+export * from './personal';
+export * from './sign-in';

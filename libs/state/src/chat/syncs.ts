@@ -1,0 +1,3 @@
+import type { AppSync } from '../messenger/types';
+
+export const CHAT_SYNCS: AppSync[] = [];

@@ -1,0 +1,11 @@
+import type { Identity } from '@bim/domain';
+import { chatReducers } from '../chat/reducers';
+import type { Keep } from '../core/reducers';
+import { coreReducers } from '../core/reducers';
+import { personalReducers } from '../personal/reducers';
+
+export const messengerReducers = (identity: Identity, keep: Keep) => ({
+	...coreReducers(identity, keep),
+	...chatReducers(keep),
+	...personalReducers(keep)
+});

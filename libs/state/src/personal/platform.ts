@@ -1,0 +1,3 @@
+export interface PersonalPlatform {
+	timeZone: () => string;
+}

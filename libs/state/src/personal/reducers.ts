@@ -1,0 +1,3 @@
+import type { Keep } from '../core/reducers';
+
+export const personalReducers = (_keep: Keep) => ({});
