@@ -1,1 +1,1 @@
-export {};
+export { appLockChosen, selectRequestedEmail, selectSettings, selectSettingsRefused, settingsChosen } from './settings.slice';

@@ -1,3 +1,6 @@
 import type { Keep } from '../core/reducers';
+import { settingsSlice } from './settings.slice';
 
-export const personalReducers = (_keep: Keep) => ({});
+export const personalReducers = (keep: Keep) => ({
+	settings: keep(settingsSlice, 'settings', ['refused', 'requestedEmail'])
+});

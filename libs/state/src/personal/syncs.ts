@@ -1,3 +1,4 @@
 import type { AppSync } from '../messenger/types';
+import { settingsSync } from './settings-sync';
 
-export const PERSONAL_SYNCS: AppSync[] = [];
+export const PERSONAL_SYNCS: AppSync[] = [settingsSync];

@@ -1,0 +1,3 @@
+export * from './console-palette';
+export * from './phone-palette';
+export * from './sizes';
