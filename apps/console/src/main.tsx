@@ -1,0 +1,4 @@
+import { applyTheme, currentTheme } from './app/theme';
+import './styles.css';
+
+applyTheme(currentTheme());
