@@ -36,6 +36,7 @@ function keyAt(keys: KeySet, version: number) {
 }
 
 async function open(keys: KeySet, binding: Binding, sealed: Sealed<unknown>, readData: () => Uint8Array): Promise<Uint8Array> {
+	if (!Number.isInteger(sealed.keyVersion)) throw new UnverifiedError();
 	const key = keyAt(keys, sealed.keyVersion);
 	try {
 		return await key.decrypt(readData(), additionalData(sealed.format, sealed.keyVersion, binding));

@@ -1,7 +1,7 @@
 import type { Sealed } from '@bim/domain';
 import { Refusal } from '@bim/domain';
 import type { Binding, KeySet } from '@bim/sealing';
-import { MissingKeyError, openJson, sealJson } from '@bim/sealing';
+import { MissingKeyError, openJson, sealJson, UnverifiedError } from '@bim/sealing';
 import { randomBytes } from 'node:crypto';
 import { deriveKey, KEY_BYTES, nodeCipherKey } from './node-cipher';
 
@@ -33,6 +33,7 @@ export async function unwrapKey(binding: Binding, wrapped: Sealed): Promise<Buff
 	try {
 		return Buffer.from(await openJson<string>(masterKeys(), binding, wrapped), 'base64');
 	} catch (error) {
+		if (error instanceof UnverifiedError) throw new Refusal('misconfigured', 'A stored key is damaged, and cannot be opened.');
 		if (!(error instanceof MissingKeyError)) throw error;
 		throw new Refusal('misconfigured', `The master secret in ${MASTER_SECRET_NAME} is not the one that this data was sealed under.`);
 	}
