@@ -26,7 +26,7 @@ export function masterKeys(): KeySet {
 	return { current, at: (fingerprint) => keys.get(fingerprint) };
 }
 
-export const wrapKey = (binding: Binding, rawKey: Buffer): Promise<Sealed> => sealJson(masterKeys(), binding, rawKey.toString('base64'));
+export const wrapKey = async (binding: Binding, rawKey: Buffer): Promise<Sealed> => sealJson(masterKeys(), binding, rawKey.toString('base64'));
 export const newWrappedKey = (binding: Binding) => wrapKey(binding, randomBytes(KEY_BYTES));
 
 export async function unwrapKey(binding: Binding, wrapped: Sealed): Promise<Buffer> {
