@@ -16,6 +16,7 @@ export * from './actions/security';
 export * from './actions/table';
 export * from './administration';
 export * from './backend-config';
+export * from './backend-of-build';
 export * from './calendar';
 export * from './check-input';
 export * from './documents/audit';

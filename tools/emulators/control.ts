@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+import { inRoot } from '../common/paths';
+import { Problem } from '../common/problem';
+import { DEMO_PROJECT } from './plan';
+import type { Ports } from './ports';
+import { LOOPBACK } from './ports';
+
+const PROJECT_PATH = `/emulator/v1/projects/${DEMO_PROJECT}`;
+
+export interface Mail {
+	email: string;
+	requestType: string;
+	oobCode: string;
+	oobLink: string;
+}
+
+async function ask<Answer>(port: number, method: string, route: string, body?: object): Promise<Answer> {
+	const response = await fetch(`http://${LOOPBACK}:${port}${route}`, {
+		method,
+		headers: { 'Content-Type': 'application/json' },
+		body: JSON.stringify(body)
+	});
+	if (!response.ok) throw new Problem(`The emulator refused ${method} ${route}: ${await response.text()}`);
+	return (await response.json()) as Answer;
+}
+
+/** Real projects give one answer for an unknown address and a wrong password. The emulator has to be told to. */
+export const protectFromEnumeration = (ports: Ports) =>
+	ask(ports.auth, 'PATCH', `${PROJECT_PATH}/config`, { emailPrivacyConfig: { enableImprovedEmailPrivacy: true } });
+
+/** The emulator sends no mail, but lists the links that have not been followed. */
+export const unusedMails = async (ports: Ports) => (await ask<{ oobCodes: Mail[] }>(ports.auth, 'GET', `${PROJECT_PATH}/oobCodes`)).oobCodes;
+
+export const exportData = (ports: Ports, folder: string) => ask(ports.hub, 'POST', '/_admin/export', { path: folder });
+
+/** Rejects with the compiler's words when the rules have a mistake. */
+export async function loadRules(ports: Ports): Promise<void> {
+	const content = await readFile(inRoot('firestore.rules'), 'utf8');
+	await ask(ports.firestore, 'PUT', `${PROJECT_PATH}:securityRules`, { rules: { files: [{ name: 'firestore.rules', content }] } });
+}
+
+export async function reloadFunctions(ports: Ports): Promise<void> {
+	await ask(ports.hub, 'PUT', '/functions/disableBackgroundTriggers');
+	await ask(ports.hub, 'PUT', '/functions/enableBackgroundTriggers');
+}
