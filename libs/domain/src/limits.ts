@@ -23,6 +23,7 @@ export const LIMITS = {
 	listPage: 50,
 	departments: 1000,
 	bulkMembers: 200,
+	devicesPerMember: 100,
 	importRows: 25_000,
 	importRowsPerCall: 1000,
 	voiceSeconds: 300,

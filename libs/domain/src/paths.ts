@@ -18,6 +18,7 @@ export const ORG_COLLECTIONS = [
 	'originals',
 	'audit',
 	'auditChain',
+	'auditQueue',
 	'apiKeys',
 	'webhooks',
 	'jobs',

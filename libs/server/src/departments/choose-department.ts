@@ -1,0 +1,48 @@
+import type { DepartmentDoc } from '@bim/domain';
+import { departmentKey, LIMITS, Refusal } from '@bim/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { stageAudit } from '../audit/stage-audit';
+import type { Org, Writer } from '../core/org';
+import type { Actor } from '../core/subject';
+
+export const TOO_MANY_DEPARTMENTS = `An organisation can have at most ${LIMITS.departments} departments.`;
+
+export async function requireDepartment(transaction: Transaction, org: Org, id: string, field = 'departmentId'): Promise<DepartmentDoc> {
+	const department = (await transaction.get(org.departments.doc(id))).data();
+	if (!department) throw new Refusal('invalid', 'This department does not exist. Choose another one.', field);
+	return department;
+}
+
+export async function departmentIdByName(transaction: Transaction, org: Org, name: string): Promise<string | undefined> {
+	return (await transaction.get(org.departments.where('nameKey', '==', departmentKey(name)).limit(1))).docs[0]?.id;
+}
+
+export function stageDepartment(writer: Writer, actor: Actor, name: string): string {
+	const ref = actor.org.departments.doc();
+	writer.create(ref, { orgId: actor.org.id, name, nameKey: departmentKey(name) });
+	stageAudit(writer, actor, 'department.create', ref.id, { name, before: null, after: { name } });
+	return ref.id;
+}
+
+export async function requireRoomForDepartment(org: Org, field: string): Promise<void> {
+	const { count } = (await org.departments.count().get()).data();
+	if (count >= LIMITS.departments) throw new Refusal('invalid', TOO_MANY_DEPARTMENTS, field);
+}
+
+/** The department that an input names by id or by name. It may create one, so it must be the transaction's last read. */
+export async function chooseDepartment(
+	transaction: Transaction,
+	actor: Actor,
+	{ departmentId, departmentName }: { departmentId?: string | null; departmentName?: string }
+): Promise<string | null> {
+	if (departmentId) {
+		await requireDepartment(transaction, actor.org, departmentId);
+		return departmentId;
+	}
+	if (!departmentName) return null;
+
+	const existingId = await departmentIdByName(transaction, actor.org, departmentName);
+	if (existingId) return existingId;
+	await requireRoomForDepartment(actor.org, 'departmentName');
+	return stageDepartment(transaction, actor, departmentName);
+}
