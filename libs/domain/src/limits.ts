@@ -24,6 +24,7 @@ export const LIMITS = {
 	departments: 1000,
 	bulkMembers: 200,
 	devicesPerMember: 100,
+	holds: 1000,
 	importRows: 25_000,
 	importRowsPerCall: 1000,
 	voiceSeconds: 300,

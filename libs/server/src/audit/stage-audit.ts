@@ -1,16 +1,18 @@
-import type { AuditEntryDoc } from '@bim/domain';
+import type { AuditAction, AuditEntryDoc, StoredTime } from '@bim/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import type { Writer } from '../core/org';
+import type { Org, Writer } from '../core/org';
 import type { Actor } from '../core/subject';
 
+export const auditOf = (org: Org) => org.collection<AuditEntryDoc>('audit');
+
+/** `auditQueue/{entryId}`: the entries that wait to be chained. Their times are not in commit order, so no cursor could find them all. */
+export const auditQueueOf = (org: Org) => org.collection<{ at: StoredTime }>('auditQueue');
+
 /** Adds the audit entry to the write that makes the change, so that neither exists without the other. */
-export function stageAudit(writer: Writer, { org, actorId }: Actor, action: string, targetId: string | null, detail: AuditEntryDoc['detail'] = {}) {
-	writer.create(org.collection<AuditEntryDoc>('audit').doc(), {
-		orgId: org.id,
-		actorId,
-		action,
-		targetId,
-		at: FieldValue.serverTimestamp(),
-		detail
-	});
+export function stageAudit(writer: Writer, actor: Actor, action: AuditAction, targetId: string | null, detail: AuditEntryDoc['detail'] = {}) {
+	const { org, actorId } = actor;
+	const entry = auditOf(org).doc();
+	const at = FieldValue.serverTimestamp();
+	writer.create(entry, { orgId: org.id, actorId, action, targetId, at, detail });
+	writer.create(auditQueueOf(org).doc(entry.id), { at });
 }
