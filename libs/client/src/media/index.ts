@@ -1,1 +1,4 @@
+export * from './device-store';
 export type * from './media-store';
+export * from './parts';
+export * from './server-store';

@@ -1,1 +1,3 @@
 export * from './avatar';
+export * from './file-rules';
+export * from './transfer';
