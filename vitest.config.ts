@@ -1,4 +1,12 @@
+/// <reference lib="es2024.collection" />
 import { defineConfig } from 'vitest/config';
+
+// Vitest lists failures with this function, which Node 20 lacks.
+Map.groupBy ??= <Key, Item>(items: Iterable<Item>, keyOf: (item: Item, index: number) => Key) =>
+	[...items].reduce((groups, item, index) => {
+		const key = keyOf(item, index);
+		return groups.set(key, [...(groups.get(key) ?? []), item]);
+	}, new Map<Key, Item[]>());
 
 export default defineConfig({
 	test: {
