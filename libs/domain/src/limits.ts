@@ -19,6 +19,7 @@ export const LIMITS = {
 	reactionsPerMember: 8,
 	pinnedMessages: 50,
 	roomMembers: 2500,
+	smallRoomMembers: 100,
 	keysPerCall: 100,
 	listPage: 50,
 	departments: 1000,

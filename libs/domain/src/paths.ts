@@ -11,6 +11,7 @@ export const ORG_COLLECTIONS = [
 	'presence',
 	'conversations',
 	'participants',
+	'cancellations',
 	'inbox',
 	'media',
 	'keys',

@@ -70,6 +70,12 @@ export const messageActions = defineActions({
 		output: nothing
 	},
 	'message.delete': { summary: 'Deletes your own message and its media, leaving a marker.', access: 'owner', input: oneMessage, output: nothing },
+	'message.cancel': {
+		summary: 'Takes back a send whose outcome you do not know: the message is deleted if it arrived, and refused if it arrives later.',
+		access: 'participant',
+		input: oneMessage,
+		output: nothing
+	},
 	'message.react': {
 		summary: 'Adds or takes back your reaction.',
 		access: 'participant',

@@ -35,12 +35,14 @@ export interface ParticipantDoc {
 	lastReadAt: StoredTime;
 	muted: boolean;
 	pinned: boolean;
+	/** Set by every write, so that one small listener tells a member's other devices what changed. */
+	updatedAt: StoredTime;
 }
 
 /** `conversations/{id}/signals/{memberId}`: the read receipt and typing mark that a member shows to the others. */
 export interface SignalDoc {
-	readAt: StoredTime | null;
-	typingAt: StoredTime | null;
+	readAt?: StoredTime | null;
+	typingAt?: StoredTime | null;
 }
 
 /** `presence/{memberId}` */

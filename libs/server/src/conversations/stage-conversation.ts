@@ -18,7 +18,8 @@ export function stageParticipant(
 		joinedAt: FieldValue.serverTimestamp(),
 		lastReadAt,
 		muted: false,
-		pinned: false
+		pinned: false,
+		updatedAt: FieldValue.serverTimestamp()
 	});
 }
 

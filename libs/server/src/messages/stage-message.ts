@@ -1,6 +1,6 @@
-import type { Loaded, MessageBody, MessageDoc, MessageKind } from '@bim/domain';
+import type { Loaded, MessageBody, MessageDoc, MessageKind, Sealed, StoredPreview } from '@bim/domain';
 import { LIMITS } from '@bim/domain';
-import type { MessagePlace } from '@bim/sealing';
+import type { MessageField, MessagePlace } from '@bim/sealing';
 import { messageBinding, openJson, sealJson } from '@bim/sealing';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Org, Writer } from '../core/org';
@@ -26,25 +26,39 @@ export const placeOf = (org: Org, { id, conversationId, senderId, kind }: Messag
 	kind
 });
 
-/** Null for a deleted message. */
-export async function openMessage(org: Org, message: Loaded<MessageDoc>): Promise<MessageBody | null> {
-	if (!message.body) return null;
-	const keys = await conversationKeys(org, message.conversationId, message.body.keyVersion);
-	return openJson<MessageBody>(keys, messageBinding(placeOf(org, message), 'body'), message.body);
+export async function sealField(org: Org, message: MessageHeading, field: MessageField, value: unknown): Promise<Sealed> {
+	return sealJson(await conversationKeys(org, message.conversationId), messageBinding(placeOf(org, message), field), value);
 }
 
-/** Seals a message and adds it, with its conversation's preview, to a write. The whole write fails when the id is taken. */
-export async function stageMessage(writer: Writer, org: Org, message: NewMessage): Promise<void> {
+export async function openField<Value>(org: Org, message: MessageHeading, field: MessageField, sealed: Sealed): Promise<Value> {
+	const keys = await conversationKeys(org, message.conversationId, sealed.keyVersion);
+	return openJson<Value>(keys, messageBinding(placeOf(org, message), field), sealed);
+}
+
+/** Null for a deleted message. */
+export async function openMessage(org: Org, message: Loaded<MessageDoc>): Promise<MessageBody | null> {
+	return message.body && openField<MessageBody>(org, message, 'body', message.body);
+}
+
+export async function sealPreview(org: Org, message: MessageHeading, body: MessageBody | null): Promise<StoredPreview> {
+	const shortened = body && { text: body.text && shorten(body.text, LIMITS.previewLength), senderName: body.senderName };
+	const { id: messageId, senderId, kind } = message;
+	return { messageId, senderId, kind, body: shortened && (await sealField(org, message, 'preview', shortened)) };
+}
+
+/**
+ * Seals a message and adds it, with its conversation's preview, to a write. The whole write fails when the id is taken.
+ * With the `memberCount` of a large room, the conversation is left to `announceLatest`.
+ */
+export async function stageMessage(writer: Writer, org: Org, message: NewMessage, memberCount = 0): Promise<void> {
 	const { id, conversationId, senderId, kind, body } = message;
-	const keys = await conversationKeys(org, conversationId);
-	const place = placeOf(org, message);
 	const now = FieldValue.serverTimestamp();
 
 	writer.create(org.messages(conversationId).doc(id), {
 		conversationId,
 		senderId,
 		kind,
-		body: await sealJson(keys, messageBinding(place, 'body'), body),
+		body: await sealField(org, message, 'body', body),
 		mediaId: body.mediaId ?? null,
 		reactions: {},
 		createdAt: now,
@@ -52,11 +66,11 @@ export async function stageMessage(writer: Writer, org: Org, message: NewMessage
 		editedAt: null,
 		deletedAt: null
 	});
+	if (memberCount > LIMITS.smallRoomMembers) return;
 
-	const preview: MessageBody = { text: body.text && shorten(body.text, LIMITS.previewLength), senderName: body.senderName };
 	writer.update(org.conversations.doc(conversationId), {
 		lastMessageAt: now,
 		revision: FieldValue.increment(1),
-		preview: { messageId: id, senderId, kind, body: await sealJson(keys, messageBinding(place, 'preview'), preview) }
+		preview: await sealPreview(org, message, body)
 	});
 }
