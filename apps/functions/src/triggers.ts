@@ -1,4 +1,4 @@
-import type { AuditEntryDoc, MessageDoc } from '@bim/domain';
+import type { AuditEntryDoc, MessageDoc, MoodEntryDoc } from '@bim/domain';
 import { toLoaded } from '@bim/domain';
 import * as server from '@bim/server';
 import { onDocumentCreated } from 'firebase-functions/firestore';
@@ -15,6 +15,11 @@ export const messageCreated = onDocumentCreated(
 export const auditEntryCreated = onDocumentCreated(
 	{ ...RETRIED, document: 'orgs/{orgId}/audit/{id}' },
 	({ params, data }) => data && server.auditEntryCreated(new server.Org(params.orgId), toLoaded(params.id, data.data() as AuditEntryDoc))
+);
+
+export const moodEntryCreated = onDocumentCreated(
+	{ ...RETRIED, document: 'orgs/{orgId}/moods/{id}' },
+	({ params, data }) => data && server.countMood(new server.Org(params.orgId), toLoaded(params.id, data.data() as MoodEntryDoc))
 );
 
 export const jobCreated = onDocumentCreated({ ...COMMON_OPTIONS, document: 'orgs/{orgId}/jobs/{id}' }, ({ params }) =>

@@ -1,9 +1,14 @@
 import { DAY_MS } from './limits';
 
+const DIGITS = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
 /** The wall clock in a time zone: the date as `YYYY-MM-DD` and the time as `HH:mm`. */
 export function wallClock(at: number, timeZone: string): { date: string; time: string } {
-	const digits = { year: 'numeric', month: '2-digit', day: '2-digit', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
-	const parts = new Intl.DateTimeFormat('en-US', { timeZone, ...digits }).formatToParts(at);
+	const formatter = formatters.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone, ...DIGITS });
+	formatters.set(timeZone, formatter);
+	const parts = formatter.formatToParts(at);
 	const part = (type: Intl.DateTimeFormatPartTypes) => parts.find((candidate) => candidate.type === type)?.value;
 	return { date: `${part('year')}-${part('month')}-${part('day')}`, time: `${part('hour')}:${part('minute')}` };
 }

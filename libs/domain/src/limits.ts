@@ -26,6 +26,7 @@ export const LIMITS = {
 	bulkMembers: 200,
 	devicesPerMember: 100,
 	holds: 1000,
+	apiKeys: 100,
 	importRows: 25_000,
 	importRowsPerCall: 1000,
 	voiceSeconds: 300,

@@ -17,10 +17,16 @@ async function finishAll(what: string, parts: (Promise<void> | undefined)[]): Pr
 	if (failures.length > 0) throw new Error(`${what} failed.`);
 }
 
+/** A restore creates every document again, and the organisation's own last. What those documents once caused must not repeat. */
+const isNews = (organisation: OrganisationDoc | undefined, at: number): organisation is OrganisationDoc =>
+	organisation !== undefined && at >= (organisation.restoredAt?.toMillis() ?? 0);
+
 export async function messageCreated(org: Org, message: Loaded<MessageDoc>): Promise<void> {
+	// A send that is cancelled before it lands leaves a marker that was never a message.
+	if (message.deletedAt) return;
 	const snapshots = await firestore().getAll(org.ref, org.conversations.doc(message.conversationId));
 	const [organisation, conversation] = snapshots.map((snapshot) => snapshot.data()) as [OrganisationDoc?, ConversationDoc?];
-	if (!organisation || !conversation) return;
+	if (!isNews(organisation, message.createdAt) || !conversation) return;
 
 	const event = { org, organisation, conversation: toLoaded(message.conversationId, conversation), message };
 	const parts = SUBJECTS.map((subject) => subject.onMessageCreated?.(event));
@@ -28,7 +34,10 @@ export async function messageCreated(org: Org, message: Loaded<MessageDoc>): Pro
 }
 
 export async function auditEntryCreated(org: Org, entry: Loaded<AuditEntryDoc>): Promise<void> {
-	const parts = SUBJECTS.map((subject) => subject.onAudited?.(org, entry));
+	const organisation = (await org.ref.get()).data();
+	if (!isNews(organisation, entry.at)) return;
+
+	const parts = SUBJECTS.map((subject) => subject.onAudited?.(org, entry, organisation));
 	await finishAll('The work after an audit entry', parts);
 }
 

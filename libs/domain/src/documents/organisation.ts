@@ -30,6 +30,8 @@ export interface OrganisationDoc {
 	purgedBefore: StoredTime | null;
 	/** Lets Room details say that a webhook receives the room's messages. */
 	webhookActive: boolean;
+	/** When it was last restored from a backup. */
+	restoredAt?: StoredTime;
 }
 
 export interface DepartmentDoc {

@@ -1,7 +1,7 @@
 import { MINUTE_MS, Refusal } from '@bim/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
-import { firestore } from './firebase';
+import { deleteSome } from './delete-some';
 import type { Org } from './org';
 
 export interface Allowance {
@@ -18,7 +18,6 @@ interface RateDoc {
 }
 
 const REPORTS_PER_ALLOWANCE = 10;
-const SWEEP_BATCH = 500;
 const tallies = new LRUCache<string, { reported: number; unreported: number }>({ max: 50_000, ttl: MINUTE_MS });
 
 const thisMinute = () => Math.floor(Date.now() / MINUTE_MS);
@@ -48,10 +47,4 @@ export async function spendAllowance(org: Org, spenderId: string, { name, perMin
 	tally.reported = Math.max(tally.reported, (await counter.get()).data()?.count ?? 0);
 }
 
-export async function sweepRateCounters(org: Org): Promise<void> {
-	const { docs } = await org.collection<RateDoc>('rates').where('minute', '<', thisMinute()).limit(SWEEP_BATCH).get();
-	if (docs.length === 0) return;
-	const batch = firestore().batch();
-	for (const counter of docs) batch.delete(counter.ref);
-	await batch.commit();
-}
+export const sweepRateCounters = (org: Org) => deleteSome(org.collection<RateDoc>('rates').where('minute', '<', thisMinute()));

@@ -52,7 +52,7 @@ export interface Subject {
 	handlers?: Partial<Handlers>;
 	jobs?: JobKind[];
 	onMessageCreated?: (event: MessageCreated) => Promise<void>;
-	onAudited?: (org: Org, entry: Loaded<AuditEntryDoc>) => Promise<void>;
+	onAudited?: (org: Org, entry: Loaded<AuditEntryDoc>, organisation: OrganisationDoc) => Promise<void>;
 	/** Runs about once a minute for each organisation. */
 	sweep?: (org: Org) => Promise<void>;
 }
