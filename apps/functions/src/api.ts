@@ -1,7 +1,7 @@
 import { Refusal, REFUSAL_STATUS } from '@bim/domain';
 import { logFailure, runAction } from '@bim/server';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import { setSecurityHeaders } from './headers';
+import { withSecurityHeaders } from './headers';
 import { ALLOWED_ORIGINS, COMMON_OPTIONS } from './options';
 
 const CODE_BY_STATUS = { 400: 'invalid-argument', 403: 'permission-denied', 429: 'resource-exhausted', 503: 'unavailable' } as const;
@@ -18,11 +18,14 @@ function toHttpsError(error: unknown): HttpsError {
 	return new HttpsError('internal', 'The server met an unexpected fault.');
 }
 
-export const api = onCall({ ...COMMON_OPTIONS, cors: ALLOWED_ORIGINS, minInstances: Number(process.env.BIM_MIN_INSTANCES ?? 0) }, async (request) => {
-	if (request.rawRequest.res) setSecurityHeaders(request.rawRequest.res);
-	try {
-		return await runAction(request.auth?.token, request.data);
-	} catch (error) {
-		throw toHttpsError(error);
-	}
-});
+const OPTIONS = { ...COMMON_OPTIONS, cors: ALLOWED_ORIGINS, minInstances: Number(process.env.BIM_MIN_INSTANCES ?? 0) };
+
+export const api = withSecurityHeaders(
+	onCall(OPTIONS, async ({ auth, data }) => {
+		try {
+			return await runAction(auth?.token, data);
+		} catch (error) {
+			throw toHttpsError(error);
+		}
+	})
+);
