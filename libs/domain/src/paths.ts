@@ -11,6 +11,7 @@ export const ORG_COLLECTIONS = [
 	'presence',
 	'conversations',
 	'participants',
+	'roomListings',
 	'cancellations',
 	'inbox',
 	'media',

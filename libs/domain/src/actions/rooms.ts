@@ -69,5 +69,12 @@ export const roomActions = defineActions({
 		reads: true,
 		input: oneRoom,
 		output: roomView.extend({ memberIds: z.array(idField) })
+	},
+	'room.members': {
+		summary: "Gives a page of any room's members, longest-standing first.",
+		access: 'admin',
+		reads: true,
+		input: oneRoom.extend({ cursor: cursorField.optional() }),
+		output: pageOf(z.object({ id: idField, displayName: z.string(), email: z.string() }))
 	}
 });

@@ -1,9 +1,9 @@
 import type { MessageKind } from '@bim/domain';
 import { avatarMediaId, avatarUrlOf, Refusal } from '@bim/domain';
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { FieldValue } from 'firebase-admin/firestore';
 import { firestore } from '../core/firebase';
 import type { Caller, Handler } from '../core/subject';
+import { stageMemberChange } from '../members/member-documents';
 import { stageMediaDeletion } from './delete-media';
 import { mediaIn, mediaRef } from './media-doc';
 
@@ -25,10 +25,9 @@ export async function stageAttachment(batch: WriteBatch, caller: Caller, { media
 	batch.update(snapshot.ref, { state: 'attached', messageId, expiresAt: null }, { lastUpdateTime: snapshot.updateTime });
 }
 
-export const setAvatar: Handler<'profile.setAvatar'> = ({ org, actorId }, { mediaId }) =>
+export const setAvatar: Handler<'profile.setAvatar'> = ({ org, actorId, member }, { mediaId }) =>
 	firestore().runTransaction(async (transaction) => {
-		const member = await transaction.get(org.members.doc(actorId));
-		const previousUrl = member.data()?.avatarUrl;
+		const previousUrl = (await transaction.get(org.members.doc(actorId))).data()?.avatarUrl;
 		const avatarUrl = mediaId && avatarUrlOf(mediaId);
 		if (avatarUrl === previousUrl) return;
 
@@ -38,5 +37,5 @@ export const setAvatar: Handler<'profile.setAvatar'> = ({ org, actorId }, { medi
 			transaction.update(mediaRef(org, mediaId), { state: 'attached', expiresAt: null });
 		}
 		if (previousUrl) stageMediaDeletion(transaction, org, avatarMediaId(previousUrl));
-		transaction.update(member.ref, { avatarUrl, updatedAt: FieldValue.serverTimestamp() });
+		stageMemberChange(transaction, org, actorId, member, { avatarUrl });
 	});

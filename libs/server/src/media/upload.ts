@@ -1,6 +1,7 @@
 import { checkFile, forbidden, partCount, partSpan, Refusal } from '@bim/domain';
 import { range } from 'es-toolkit';
 import pMap from 'p-map';
+import { accessWritableConversation, preloadConversation } from '../conversations/access';
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
 import type { Caller, Handler } from '../core/subject';
@@ -14,19 +15,12 @@ import { cleanPicture } from './pictures';
 const isPicture = (media: Media): media is Media & { kind: 'image' | 'avatar' } => media.kind === 'image' || media.kind === 'avatar';
 const uploadOf = (org: Org, media: Media) => new ChunkedFile(org, media, isPicture(media) ? 'upload' : 'full', media.uploadBytes);
 
-async function requireOpenConversation(caller: Caller, conversationId: string): Promise<void> {
-	const conversation = (await caller.read(caller.org.conversations.doc(conversationId))).data();
-	if (!conversation?.memberIds.includes(caller.actorId)) throw forbidden();
-	if (conversation.archived) throw new Refusal('readOnly', 'This room is archived.');
-}
-
-export const beginUpload: Handler<'media.begin'> = async (caller, { id, kind, conversationId = null, mime, sizeBytes }) => {
-	if (conversationId) await requireOpenConversation(caller, conversationId);
-	checkFile(kind, mime, sizeBytes);
-
-	return firestore().runTransaction(async (transaction) => {
+export const beginUpload: Handler<'media.begin'> = (caller, { id, kind, conversationId = null, mime, sizeBytes }) =>
+	firestore().runTransaction(async (transaction) => {
 		const snapshot = await transaction.get(mediaRef(caller.org, id));
 		if (!snapshot.exists) {
+			if (conversationId) await accessWritableConversation(caller, conversationId);
+			checkFile(kind, mime, sizeBytes);
 			transaction.create(snapshot.ref, newUpload(caller, id, { kind, conversationId, mime, sizeBytes }));
 			return { id, nextPart: 0 };
 		}
@@ -37,8 +31,7 @@ export const beginUpload: Handler<'media.begin'> = async (caller, { id, kind, co
 		}
 		return { id, nextPart: media.receivedParts };
 	});
-};
-beginUpload.preload = (org, { conversationId }) => (conversationId ? [org.conversations.doc(conversationId)] : []);
+beginUpload.preload = (org, { conversationId }, identity) => (conversationId ? preloadConversation(org, { conversationId }, identity) : []);
 
 /** Checks a whole recording or picture, stores it, and gives what changed about the file. A video is too large to look at whole. */
 async function storeLastPart(org: Org, media: Media, part: number, bytes: Uint8Array): Promise<Partial<Media>> {

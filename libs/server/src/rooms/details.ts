@@ -1,0 +1,48 @@
+import { pick, uniq, without } from 'es-toolkit';
+import { stageAudit } from '../audit/stage-audit';
+import { stageConversation } from '../conversations/stage-conversation';
+import { firestore } from '../core/firebase';
+import type { Caller, Handler } from '../core/subject';
+import { stageListing } from './listing';
+import { readJoiners } from './read-members';
+import { manageRoom, notice, requireNotArchived, stageAuditIfAdmin, stageNotice } from './room';
+
+export const createRoom: Handler<'room.create'> = (caller, { name, description, memberIds: chosenIds }) => {
+	const { org, actorId, member } = caller;
+	const { id } = org.conversations.doc();
+	const otherIds = without(uniq(chosenIds), actorId);
+	const memberIds = [actorId, ...otherIds];
+
+	return firestore().runTransaction(async (transaction) => {
+		await readJoiners(transaction, org, otherIds, 1);
+		stageConversation(transaction, org, id, { type: 'room', name, description: description?.trim() || null, ownerId: actorId, memberIds });
+		stageListing(transaction, org, { id, name, memberIds });
+		stageAuditIfAdmin(transaction, caller, 'room.create', { id, name });
+		await stageNotice(transaction, caller, id, notice('created', { actor: member.displayName }));
+		return { id };
+	});
+};
+
+export const updateRoom: Handler<'room.update'> = (caller, { conversationId, ...change }) =>
+	manageRoom(caller, conversationId, async (transaction, room) => {
+		requireNotArchived(room);
+		const { name = room.name, description = room.description } = change;
+		const details = { name, description: description?.trim() || null };
+		const changed = (['name', 'description'] as const).filter((field) => details[field] !== room[field]);
+		if (changed.length === 0) return;
+
+		transaction.update(caller.org.conversations.doc(room.id), details);
+		stageListing(transaction, caller.org, { ...room, name });
+		stageAuditIfAdmin(transaction, caller, 'room.update', room, { before: pick(room, changed), after: pick(details, changed) });
+		const sentences = changed.map((field) => notice(`changed.${field}`, { actor: caller.member.displayName, name }));
+		await stageNotice(transaction, caller, room.id, ...sentences);
+	});
+
+/** Audited whoever does it, since it silences the room for everyone. */
+export const setArchived = (caller: Caller, roomId: string, archived: boolean) =>
+	manageRoom(caller, roomId, async (transaction, room) => {
+		if (room.archived === archived) return;
+		transaction.update(caller.org.conversations.doc(roomId), { archived });
+		stageAudit(transaction, caller, archived ? 'room.archive' : 'room.unarchive', roomId, { name: room.name });
+		await stageNotice(transaction, caller, roomId, notice(archived ? 'archived' : 'unarchived', { actor: caller.member.displayName }));
+	});
