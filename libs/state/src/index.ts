@@ -17,4 +17,5 @@ export type * from './messenger/types';
 export * from './personal';
 export type { Session, SessionState } from './session/session';
 export * from './session/use-session-state';
+export * from './session/use-sign-in';
 export * from './storage/sealed-storage';

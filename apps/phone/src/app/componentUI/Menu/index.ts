@@ -1,0 +1,4 @@
+export * from './MenuGroup';
+export * from './MenuRow';
+export * from './RadioRow';
+export * from './SwitchRow';

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { HeaderProps } from '../Header';
+import { Header } from '../Header';
+import { OfflineBar } from './OfflineBar';
+import { useStyles } from './styles';
+import { useBottomClearance } from './useBottomClearance';
+
+export interface ScreenFrameProps extends HeaderProps {
+	/** Replaces the standard header. */
+	header?: ReactNode;
+	/** The grey ground that cards stand on. */
+	backdrop?: boolean;
+	/** Off for content that keeps clear of the home bar by itself. */
+	bottomInset?: boolean;
+}
+
+export function Screen({ header, backdrop, bottomInset = true, children, ...headerProps }: ScreenFrameProps) {
+	const styles = useStyles();
+	const { top, right, left } = useSafeAreaInsets();
+	const { homeBar } = useBottomClearance();
+	const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottomInset ? homeBar : 0, paddingLeft: left };
+
+	return (
+		<View style={[styles.screen, backdrop && styles.backdrop, safeArea]}>
+			{header === undefined ? <Header {...headerProps} /> : header}
+			<OfflineBar />
+			{children}
+		</View>
+	);
+}
