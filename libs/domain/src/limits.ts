@@ -28,6 +28,7 @@ export const LIMITS = {
 	holds: 1000,
 	apiKeys: 100,
 	importRows: 25_000,
+	importFileBytes: 25 * MIB,
 	importRowsPerCall: 1000,
 	voiceSeconds: 300,
 	voiceBytes: 16 * MIB,

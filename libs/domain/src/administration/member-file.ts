@@ -1,0 +1,120 @@
+import * as z from 'zod';
+import type { ImportRow } from '../actions/imports';
+import { roleField } from '../actions/members';
+import { departmentNameField, displayNameField, emailField } from '../fields';
+import { departmentKey } from './department-key';
+import type { ColumnMatch, ColumnSources } from './match-columns';
+import { matchColumns } from './match-columns';
+import type { ColumnMapping } from './member-columns';
+import { headerKey, isPasswordHeader, STATUS_HEADERS } from './member-columns';
+import type { Table, TableRow } from './read-table';
+import { readTable } from './read-table';
+
+export interface MemberFileRow extends ImportRow {
+	/** What the file alone decides. Whether an `add` is in fact an update, only the server knows. */
+	outcome: 'add' | 'skip' | 'error';
+	reason?: string;
+}
+
+export interface MemberFile {
+	columns: { header: string; example: string }[];
+	mapping: ColumnMapping;
+	/** Why the columns must be mapped by hand. There are no rows until they are. */
+	problem: string | null;
+	rows: MemberFileRow[];
+}
+
+const NOT_A_COLLEAGUE =
+	/\b(suspended|deactivated|deprovisioned|disabled|inactive|not active|archived|deleted|removed|blocked|terminated|retired|resigned|former|left|leaver|guest|bot)\b/i;
+const YES = /^(true|yes|y|1|wahr|ja|vrai|oui)$/i;
+const NO = /^(false|no|n|0|falsch|nein|faux|non)$/i;
+
+const details = z.object({
+	email: emailField,
+	displayName: displayNameField,
+	department: departmentNameField.nullable(),
+	role: roleField.nullable()
+});
+
+export const repeatedAddress = (firstLine: number) => `This address is also on line ${firstLine}.`;
+
+function excludes(key: string, value: string): boolean {
+	if (STATUS_HEADERS.trueWhenInactive.includes(key)) return YES.test(value);
+	if (STATUS_HEADERS.filledWhenInactive.includes(key)) return /[1-9]/.test(value);
+	return NO.test(value) || NOT_A_COLLEAGUE.test(value);
+}
+
+function detailsOf(cells: string[], sources: ColumnSources) {
+	const cell = (indexes: number[]) => indexes.map((index) => cells[index]).find(Boolean) ?? '';
+	const [first, last] = [cell(sources.firstName), cell(sources.lastName)];
+	const address = cell(sources.email);
+	return {
+		// Mail programs and spreadsheets' links give "Name <address>" and "mailto:address".
+		email: (/<([^<>]+)>$/.exec(address)?.[1] ?? address).toLowerCase().replace(/^mailto:/, ''),
+		displayName: cell(sources.displayName) || (last.startsWith(`${first} `) ? last : `${first} ${last}`.trim()),
+		department: cell(sources.department) || null,
+		role: cell(sources.role).toLowerCase() || null
+	};
+}
+
+function rowReader({ headers }: Table, { sources, foreignRole = -1 }: ColumnMatch) {
+	const statusColumns = sources.status.map((index) => ({ index, key: headerKey(headers[index] ?? '') }));
+
+	return ({ line, cells }: TableRow): MemberFileRow => {
+		const typed = detailsOf(cells, sources);
+		const leftOut = (outcome: 'skip' | 'error', reason: string) => ({ line, ...typed, role: null, outcome, reason });
+
+		if (cells.slice(headers.length).some(Boolean)) {
+			return leftOut('error', 'This row has more cells than the header. Put quotation marks around text that holds the separator.');
+		}
+		const status = statusColumns.find(({ index, key }) => excludes(key, cells[index] ?? ''));
+		if (status) return leftOut('skip', `Not an active colleague: "${headers[status.index]}" is "${cells[status.index]}".`);
+		if (sources.email.some((index) => /#EXT#/i.test(cells[index] ?? ''))) return leftOut('skip', 'This is a guest from another organisation.');
+
+		const checked = details.safeParse(typed);
+		if (!checked.success) return leftOut('error', checked.error.issues.map(({ message }) => message).join(' '));
+		const ignoredRole = cells[foreignRole];
+		const note = ignoredRole && { reason: `The role "${ignoredRole}" is ignored, because that column seems to come from another system.` };
+		return { line, ...checked.data, outcome: 'add', ...note };
+	};
+}
+
+/** The first row with an address wins, and so does the first spelling of a department. */
+function reconcile(rows: MemberFileRow[]): MemberFileRow[] {
+	const firstLines = new Map<string, number>();
+	const spellings = new Map<string, string>();
+
+	return rows.map((row) => {
+		if (row.outcome !== 'add') return row;
+		const firstLine = firstLines.get(row.email);
+		if (firstLine) return { ...row, outcome: 'skip', reason: repeatedAddress(firstLine) };
+		firstLines.set(row.email, row.line);
+
+		if (!row.department) return row;
+		const key = departmentKey(row.department);
+		const department = spellings.get(key) ?? row.department;
+		spellings.set(key, department);
+		return { ...row, department };
+	});
+}
+
+/** Reads a list of people from a CSV file. A file that cannot be read at all is refused, with the cause. */
+export function readMemberFile(bytes: Uint8Array, mapping?: ColumnMapping): MemberFile {
+	const table = readTable(bytes);
+	const match = matchColumns(table, mapping);
+	const exampleOf = (index: number) => table.rows.find(({ cells }) => cells[index])?.cells[index] ?? '';
+
+	return {
+		columns: table.headers.map((header, index) => ({ header, example: isPasswordHeader(header) ? '' : exampleOf(index) })),
+		mapping: Object.fromEntries(Object.entries(match.sources).flatMap(([column, [index]]) => (index === undefined ? [] : [[column, index]]))),
+		problem: match.problem,
+		rows: match.problem ? [] : reconcile(table.rows.map(rowReader(table, match)))
+	};
+}
+
+/** All that is sent to the server: the good rows, and of those only the mapped details. */
+export function importRowsOf(rows: MemberFileRow[]): ImportRow[] {
+	return rows.flatMap(({ outcome, line, email, displayName, department, role }) =>
+		outcome === 'add' ? [{ line, email, displayName, department, role }] : []
+	);
+}
