@@ -1,0 +1,20 @@
+import { Command } from 'commander';
+import { addMemberCommands } from './commands/members';
+import { addOrgCommands } from './commands/org';
+import { reportFailure } from './exit';
+
+const COMMANDS = [
+	// In the order that the help lists them.
+	addOrgCommands,
+	addMemberCommands
+];
+
+const program = new Command('bim')
+	.description("The operator's command. It works on the running local stack unless --project is given.")
+	.option('--project <id>', 'a deployed Firebase project; needs Google credentials and BIM_MASTER_SECRET')
+	.configureHelp({ showGlobalOptions: true })
+	.exitOverride();
+
+for (const addCommands of COMMANDS) addCommands(program);
+
+program.parseAsync().catch(reportFailure);
