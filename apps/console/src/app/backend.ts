@@ -1,5 +1,5 @@
-import { backendOfBuild } from '@bim/domain';
+import { BACKEND_META, backendOfBuild } from '@bim/domain';
 
-const settings = import.meta.env as Record<string, string | undefined>;
+const meta = document.querySelector<HTMLMetaElement>(`meta[name=${BACKEND_META}]`);
 
-export const backendConfig = backendOfBuild(settings.VITE_BIM_BACKEND, settings.VITE_BIM_BUILD);
+export const backendConfig = backendOfBuild(meta?.content, import.meta.env.VITE_BIM_BUILD as string | undefined);
