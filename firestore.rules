@@ -124,7 +124,8 @@ service cloud.firestore {
 			match /participants/{participantId} {
 				allow read: if isOwner(resource.data.memberId);
 				allow update: if isOwner(resource.data.memberId)
-					&& written().diff(resource.data).affectedKeys().hasOnly(['lastReadAt', 'muted', 'pinned'])
+					&& written().diff(resource.data).affectedKeys().hasOnly(['lastReadAt', 'muted', 'pinned', 'updatedAt'])
+					&& written().updatedAt in [request.time, resource.data.updatedAt]
 					&& isPast(written().lastReadAt)
 					&& written().muted is bool
 					&& written().pinned is bool;
