@@ -1,1 +1,3 @@
-export {};
+export * from './inbox';
+export * from './push-for';
+export type * from './push-gateway';
