@@ -1,3 +1,4 @@
 export * from './avatar';
 export * from './file-rules';
 export * from './transfer';
+export * from './wav';

@@ -1,4 +1,4 @@
-export { selectTransferProgress } from './media.slice';
+export { selectIsVoicePlaying, selectTransferProgress, voicePlayed, voiceStopped } from './media.slice';
 export type { MediaPlatform } from './platform';
-export { changeAvatar, keepMedia, openMedia } from './transfers';
+export { changeAvatar, keepMedia } from './transfers';
 export * from './use-media';

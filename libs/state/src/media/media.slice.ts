@@ -13,9 +13,11 @@ interface MediaState {
 	progress: Record<string, number>;
 	/** The addresses of the files that are open. */
 	uris: Record<string, string>;
+	/** The one voice message that is playing. */
+	playingId: string | null;
 }
 
-const initialState: MediaState = { cached: {}, progress: {}, uris: {} };
+const initialState: MediaState = { cached: {}, progress: {}, uris: {}, playingId: null };
 
 const mediaSlice = createSlice({
 	name: 'media',
@@ -27,6 +29,10 @@ const mediaSlice = createSlice({
 		fileCached: (state, { payload: { id, ...file } }: PayloadAction<CachedFile & { id: string }>) => void (state.cached[id] = file),
 		fileOpened: (state, { payload }: PayloadAction<{ id: string; uri: string }>) => void (state.uris[payload.id] = payload.uri),
 		fileClosed: (state, { payload: id }: PayloadAction<string>) => void delete state.uris[id],
+		voicePlayed: (state, { payload: id }: PayloadAction<string | null>) => void (state.playingId = id),
+		voiceStopped(state, { payload: id }: PayloadAction<string>) {
+			if (state.playingId === id) state.playingId = null;
+		},
 		filesRemoved(state, { payload: ids }: PayloadAction<string[]>) {
 			for (const id of ids) {
 				delete state.cached[id];
@@ -35,6 +41,7 @@ const mediaSlice = createSlice({
 		}
 	},
 	selectors: {
+		selectIsVoicePlaying: (state, id: string) => state.playingId === id,
 		selectCachedFiles: (state) => state.cached,
 		selectTransferProgress: (state, id: string | undefined) => (id ? state.progress[id] : undefined),
 		selectFileUri: (state, id: string | undefined) => (id ? state.uris[id] : undefined)
@@ -42,5 +49,5 @@ const mediaSlice = createSlice({
 });
 
 export const mediaReducers = (keep: Keep) => ({ media: keep(mediaSlice, 'cache', ['progress', 'uris']) });
-export const { transferAdvanced, transferEnded, fileCached, fileOpened, fileClosed, filesRemoved } = mediaSlice.actions;
-export const { selectCachedFiles, selectTransferProgress, selectFileUri } = mediaSlice.selectors;
+export const { transferAdvanced, transferEnded, fileCached, fileOpened, fileClosed, filesRemoved, voicePlayed, voiceStopped } = mediaSlice.actions;
+export const { selectCachedFiles, selectTransferProgress, selectFileUri, selectIsVoicePlaying } = mediaSlice.selectors;

@@ -12,7 +12,7 @@ function openStores({ platform, connection, call, signal }: Services) {
 		server: new ServerMediaStore(connection, call, device),
 		downloadTurns: new Semaphore(DOWNLOADS_AT_ONCE),
 		/** So that the rows that show one file, such as an avatar, share its download. */
-		openings: new Map<string, Promise<string>>()
+		openings: new Map<string, Promise<void>>()
 	};
 }
 

@@ -1,10 +1,10 @@
 import type { MediaFile, MediaPurpose } from '@bim/client';
 import { downloadId } from '@bim/client';
-import type { MediaKind, Rendition } from '@bim/domain';
+import type { MediaKind } from '@bim/domain';
 import { checkFile } from '@bim/domain';
 import type { AppThunk } from '../messenger/types';
 import type { CachedFile } from './media.slice';
-import { fileCached, fileClosed, fileOpened, filesRemoved, selectCachedFiles, transferAdvanced, transferEnded } from './media.slice';
+import { fileCached, filesRemoved, selectCachedFiles, transferAdvanced, transferEnded } from './media.slice';
 import { mediaStoresOf } from './stores';
 
 /** Keeps a picked or recorded file on the device until it has been sent, and gives the id that it will have on the server too. */
@@ -31,55 +31,6 @@ export function uploadMedia(
 		} finally {
 			dispatch(transferEnded(id));
 		}
-	};
-}
-
-/** Gives an address for a file, which is downloaded unless the device has it. */
-export function openMedia(mediaId: string, rendition: Rendition = 'full', signal?: AbortSignal): AppThunk<Promise<string>> {
-	return (dispatch, _getState, services) => {
-		const { device, server, downloadTurns, openings } = mediaStoresOf(services);
-		const id = downloadId(mediaId, rendition);
-
-		async function download() {
-			await downloadTurns.acquire();
-			try {
-				return await server.url(mediaId, {
-					rendition,
-					signal,
-					onProgress: signal && ((fraction) => dispatch(transferAdvanced({ id, fraction }))),
-					onDownloaded: ({ sizeBytes, conversationId, createdAt }) => dispatch(fileCached({ id, sizeBytes, conversationId, createdAt }))
-				});
-			} finally {
-				downloadTurns.release();
-				dispatch(transferEnded(id));
-			}
-		}
-
-		async function open() {
-			try {
-				// The whole picture serves as its own thumbnail, which is how a sender sees a photo before it is uploaded.
-				const uri = await device
-					.url(id)
-					.catch(() => device.url(mediaId))
-					.catch(download);
-				dispatch(fileOpened({ id, uri }));
-				return uri;
-			} finally {
-				openings.delete(id);
-			}
-		}
-
-		const opening = openings.get(id) ?? open();
-		openings.set(id, opening);
-		return opening;
-	};
-}
-
-/** Drops the clear copy of a file. The sealed one stays. */
-export function closeMedia(mediaId: string): AppThunk {
-	return (dispatch, _getState, services) => {
-		dispatch(fileClosed(mediaId));
-		void mediaStoresOf(services).device.close(mediaId);
 	};
 }
 

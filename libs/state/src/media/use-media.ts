@@ -6,7 +6,7 @@ import type { Failure } from '../core/failure';
 import { failureOf } from '../core/failure';
 import { useAppDispatch, useAppSelector } from '../messenger/hooks';
 import { selectFileUri } from './media.slice';
-import { closeMedia, openMedia } from './transfers';
+import { closeMedia, openLargeMedia, openMedia } from './opening';
 
 interface Options {
 	rendition?: Rendition;
@@ -27,7 +27,7 @@ export function useMedia(mediaId: string | null | undefined, { rendition = 'full
 	useEffect(() => {
 		if (!mediaId || uri) return;
 		const interest = new AbortController();
-		dispatch(openMedia(mediaId, rendition, isLarge ? interest.signal : undefined)).catch((error: unknown) => {
+		dispatch(isLarge ? openLargeMedia(mediaId, interest.signal) : openMedia(mediaId, rendition)).catch((error: unknown) => {
 			if (!interest.signal.aborted) setFailed({ attempt, failure: failureOf(error) });
 		});
 		return () => interest.abort();

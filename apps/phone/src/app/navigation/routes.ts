@@ -23,7 +23,11 @@ export type StackRoutes = {
 	// Rooms and media
 	NewRoom: undefined;
 	RoomDetails: { conversationId: string };
-	Location: { lat: number; lng: number };
+	EditRoom: { conversationId: string };
+	AddRoomMembers: { conversationId: string };
+	Photo: { mediaId: string };
+	Video: { mediaId: string };
+	Location: { lat: number; lng: number; senderId: string };
 
 	// Settings
 	Profile: undefined;

@@ -1,0 +1,86 @@
+import { LIMITS, SECOND_MS } from '@bim/domain';
+import type { RecordingOptions } from 'expo-audio';
+import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../../componentUI';
+import { capturedRecording, releaseCapture } from '../../../platform/media-file';
+import type { Capture } from '../../../platform/media-picker';
+
+// The low preset would be AMR on Android, which neither iOS nor browsers play.
+const SPEECH: RecordingOptions = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
+const TICK_MS = 100;
+
+/** Records one voice message at a time, and finishes it by itself at the limit. */
+export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
+	const { t } = useTranslation('media');
+	const recorder = useAudioRecorder(SPEECH);
+	const [state, setState] = useState<'idle' | 'recording' | 'refused'>('idle');
+	const [seconds, setSeconds] = useState(0);
+	// Gestures come faster than renders, and the microphone takes a moment to open and to close.
+	const phase = useRef<'closed' | 'opening' | 'open' | 'closing'>('closed');
+
+	const recordedSeconds = () => Math.min(Math.round(recorder.getStatus().durationMillis / SECOND_MS), LIMITS.voiceSeconds);
+
+	async function open(): Promise<boolean> {
+		if (!(await requestRecordingPermissionsAsync()).granted) return false;
+		await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+		await recorder.prepareToRecordAsync(SPEECH);
+		recorder.record();
+		return true;
+	}
+
+	async function close(isKept: boolean) {
+		const durationSec = recordedSeconds();
+		try {
+			await recorder.stop();
+			await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+		} finally {
+			phase.current = 'closed';
+		}
+		const { uri } = recorder;
+		if (!uri) return;
+		if (isKept && durationSec > 0) return onRecorded({ kind: 'voice', file: await capturedRecording(uri), durationSec });
+		releaseCapture(uri);
+		if (isKept) toast.info(t('voice.tooShort'));
+	}
+
+	function opened(isAllowed: boolean) {
+		if (isAllowed && phase.current === 'closing') return void close(false).catch(toast.failure);
+		phase.current = isAllowed ? 'open' : 'closed';
+		setSeconds(0);
+		setState(isAllowed ? 'recording' : 'refused');
+	}
+
+	function start() {
+		if (phase.current !== 'closed') return;
+		phase.current = 'opening';
+		open().then(opened, () => {
+			phase.current = 'closed';
+			toast.error(t('voice.failed'));
+		});
+	}
+
+	function stop(isKept: boolean) {
+		setState('idle');
+		const wasOpen = phase.current === 'open';
+		if (phase.current !== 'closed') phase.current = 'closing';
+		if (wasOpen) close(isKept).catch(toast.failure);
+	}
+
+	const tick = useEffectEvent(() => {
+		setSeconds(recordedSeconds());
+		if (recordedSeconds() === LIMITS.voiceSeconds) stop(true);
+	});
+	useEffect(() => {
+		if (state !== 'recording') return;
+		const timer = setInterval(tick, TICK_MS);
+		return () => clearInterval(timer);
+	}, [state]);
+
+	// A layout effect, so that it comes before expo-audio releases the recorder.
+	const abandon = useEffectEvent(() => stop(false));
+	useLayoutEffect(() => () => abandon(), []);
+
+	return { state, seconds, start, finish: () => void (phase.current !== 'closed' && stop(true)), cancel: () => stop(false) };
+}

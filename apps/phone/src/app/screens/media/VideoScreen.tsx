@@ -1,0 +1,53 @@
+import { selectTransferProgress, useAppDispatch, useAppSelector, useMedia, voicePlayed } from '@bim/state';
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ProgressBar } from '../../components/media/ProgressBar';
+import { EmptyState, ErrorState, Screen, Text, toast } from '../../componentUI';
+import type { ScreenProps } from '../../navigation/routes';
+import { openInAnotherApp } from '../../platform/media-file';
+import { styles } from './styles';
+
+/** Mounted once the file is there, since in a browser a player that changes its source stops at the next render. */
+function Player({ uri }: { uri: string }) {
+	const { t } = useTranslation('media');
+	const dispatch = useAppDispatch();
+	const player = useVideoPlayer(uri);
+	const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+	useEffect(() => {
+		dispatch(voicePlayed(null));
+		player.play();
+	}, [dispatch, player]);
+
+	if (status !== 'error') return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.filling} />;
+	const action = { label: t('video.openElsewhere'), onPress: () => void openInAnotherApp(uri).catch(toast.failure) };
+	return <EmptyState icon="video-off-outline" title={t('video.unplayable')} description={t('video.unplayableHint')} action={action} />;
+}
+
+function Download({ mediaId }: { mediaId: string }) {
+	const { t } = useTranslation('media');
+	const fraction = useAppSelector((state) => selectTransferProgress(state, mediaId));
+	return (
+		<>
+			<Text tone="muted">{t('video.downloading')}</Text>
+			<ProgressBar label={t('video.downloading')} fraction={fraction ?? 0} />
+		</>
+	);
+}
+
+export function VideoScreen({ route: { params } }: ScreenProps<'Video'>) {
+	const { t } = useTranslation('media');
+	const { uri, failure, retry } = useMedia(params.mediaId, { isLarge: true });
+	return (
+		<Screen backdrop title={t('video.title')}>
+			{failure ? (
+				<ErrorState message={failure.message} onRetry={retry} />
+			) : (
+				<View style={styles.stage}>{uri ? <Player key={uri} uri={uri} /> : <Download mediaId={params.mediaId} />}</View>
+			)}
+		</Screen>
+	);
+}
