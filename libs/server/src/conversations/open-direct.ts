@@ -1,6 +1,6 @@
 import { directConversationId, forbidden, readOnlyReasonOf, Refusal } from '@bim/domain';
-import { GrpcStatus } from 'firebase-admin/firestore';
-import { firestore, hasCode } from '../core/firebase';
+import { commitOnce } from '../core/commit-once';
+import { firestore } from '../core/firebase';
 import type { Handler } from '../core/subject';
 import { readOnly } from './access';
 import { stageConversation } from './stage-conversation';
@@ -18,12 +18,7 @@ export const openDirect: Handler<'direct.open'> = async (caller, { memberId }) =
 
 	const batch = firestore().batch();
 	stageConversation(batch, org, id, { type: 'direct', memberIds: [actorId, memberId] });
-	try {
-		await batch.commit();
-	} catch (error) {
-		// The colleague opened it at the same moment.
-		if (!hasCode(error, GrpcStatus.ALREADY_EXISTS)) throw error;
-	}
+	await commitOnce(batch);
 	return { id };
 };
 

@@ -1,0 +1,31 @@
+import type { Loaded, MessageBody, MessageDoc } from '@bim/domain';
+import { forbidden, Refusal, toLoaded } from '@bim/domain';
+import { UnverifiedError } from '@bim/sealing';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Org } from '../core/org';
+import { openMessage } from './stage-message';
+
+export interface MessageAddress {
+	conversationId: string;
+	messageId: string;
+}
+
+export const messageRef = (org: Org, { conversationId, messageId }: MessageAddress) => org.messages(conversationId).doc(messageId);
+
+export const alreadyDeleted = () => new Refusal('conflict', 'This message has been deleted.', 'messageId');
+
+/** A message of a conversation to which access has been checked. Its path decides where it belongs, so a moved one does not open. */
+export async function loadMessage(org: Org, address: MessageAddress, transaction?: Transaction): Promise<Loaded<MessageDoc>> {
+	const ref = messageRef(org, address);
+	const message = (await (transaction?.get(ref) ?? ref.get())).data();
+	if (!message) throw forbidden();
+	return toLoaded(address.messageId, { ...message, conversationId: address.conversationId });
+}
+
+export async function requireBody(org: Org, message: Loaded<MessageDoc>): Promise<MessageBody> {
+	const body = await openMessage(org, message).catch((error: unknown) => {
+		throw error instanceof UnverifiedError ? new Refusal('conflict', 'This message could not be verified.', 'messageId') : error;
+	});
+	if (!body) throw alreadyDeleted();
+	return body;
+}
