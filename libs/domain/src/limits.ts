@@ -18,6 +18,8 @@ export const LIMITS = {
 	mentions: 50,
 	reactionsPerMember: 8,
 	pinnedMessages: 50,
+	pinnedChats: 100,
+	searchHits: 200,
 	roomMembers: 2500,
 	smallRoomMembers: 100,
 	keysPerCall: 100,

@@ -1,1 +1,8 @@
-export {};
+export * from './conversations';
+export * from './members';
+export * from './messages';
+export * from './participants';
+export * from './presence';
+export { IDS_PER_QUERY } from './results';
+export { signalTyping, watchSignals } from './signals';
+export type { Signal } from './signals';

@@ -21,3 +21,12 @@ export function bodyOfSend(send: CheckedInput<'message.send'>): MessageBody {
 			return unreachable(kind);
 	}
 }
+
+/** A forward keeps the content, and drops what only made sense where the original stands. */
+export const forwardedBody = (original: MessageBody): MessageBody => ({
+	...original,
+	mentions: undefined,
+	replyToId: undefined,
+	senderName: undefined,
+	forwarded: true
+});

@@ -6,6 +6,7 @@ import { accessConversation, accessWritableConversation, preloadConversation } f
 import { firestore } from '../core/firebase';
 import type { Caller, Handler } from '../core/subject';
 import { deleteMedia, stageMediaDeletion } from '../media';
+import { withdrawPushes } from '../notifications/inbox';
 import { stageHeldOriginal } from '../retention/held-originals';
 import type { MessageAddress } from './access-message';
 import { loadMessage, messageRef, requireBody } from './access-message';
@@ -46,6 +47,7 @@ async function erase(caller: Caller, address: MessageAddress): Promise<void> {
 		stageMediaDeletion(transaction, caller.org, message.mediaId);
 		return message.mediaId;
 	});
+	await withdrawPushes(caller.org, address.conversationId, address.messageId);
 	if (droppedMediaId) await deleteMedia(caller.org, droppedMediaId);
 }
 
@@ -58,6 +60,7 @@ export const editMessage: Handler<'message.edit'> = async (caller, { text, menti
 		if (message.kind !== 'text' || body.forwarded) throw new Refusal('invalid', 'Only text that you wrote can be edited.', 'messageId');
 		if (body.text !== text) await stageBody(transaction, caller, message, { ...body, text, mentions });
 	});
+	await withdrawPushes(caller.org, address.conversationId, address.messageId);
 };
 
 export const deleteMessage: Handler<'message.delete'> = async (caller, address) => {

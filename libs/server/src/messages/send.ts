@@ -1,6 +1,5 @@
 import type { ActionOutput, MessageBody, MessageKind } from '@bim/domain';
-import { bodyOfSend, MEDIA_KINDS, Refusal } from '@bim/domain';
-import { omit } from 'es-toolkit';
+import { bodyOfSend, forwardedBody, MEDIA_KINDS, Refusal } from '@bim/domain';
 import { accessConversation, accessWritableConversation, preloadConversation } from '../conversations/access';
 import { commitOnce } from '../core/commit-once';
 import { firestore } from '../core/firebase';
@@ -22,6 +21,8 @@ interface Content {
 
 type Compose = () => Content | Promise<Content>;
 
+const idTaken = () => new Refusal('conflict', 'This message id is taken, or was cancelled.', 'id');
+
 async function store(caller: Caller, { id, conversationId }: Destination, compose: Compose): Promise<void> {
 	const { memberIds } = await accessWritableConversation(caller, conversationId);
 	const { kind, body } = await compose();
@@ -42,7 +43,7 @@ async function storeOnce(caller: Caller, destination: Destination, compose: Comp
 	const { id, conversationId } = destination;
 	const stored = (await caller.org.messages(conversationId).doc(id).get()).data();
 	if (stored?.senderId === caller.actorId) return { id, createdAt: stored.createdAt.toMillis() };
-	throw failure ?? new Refusal('conflict', 'This message id is taken, or was cancelled.', 'id');
+	throw failure ?? idTaken();
 }
 
 export const sendMessage: Handler<'message.send'> = (caller, send) => storeOnce(caller, send, () => ({ kind: send.kind, body: bodyOfSend(send) }));
@@ -55,9 +56,11 @@ export const forwardMessage: Handler<'message.forward'> = (caller, { id, convers
 		const source = await loadMessage(caller.org, from);
 		if (source.kind === 'system') throw new Refusal('invalid', 'A system message cannot be forwarded.', 'from.messageId');
 
-		const body = omit(await requireBody(caller.org, source), ['mentions', 'replyToId', 'senderName']);
+		const body = forwardedBody(await requireBody(caller.org, source));
+		// A repeat would otherwise copy a whole video before finding out.
+		if (body.mediaId && (await caller.org.messages(conversationId).doc(id).get()).exists) throw idTaken();
 		const mediaId = body.mediaId && (await copyMedia(caller, body.mediaId, { conversationId }));
-		return { kind: source.kind, body: { ...body, mediaId, forwarded: true } };
+		return { kind: source.kind, body: { ...body, mediaId } };
 	});
 
 forwardMessage.preload = (org, input, identity) => [...preloadConversation(org, input, identity), org.conversations.doc(input.from.conversationId)];

@@ -1,0 +1,72 @@
+import { compact, noop } from 'es-toolkit';
+import { deviceChanged } from '../../account/device.slice';
+import { discardMedia } from '../../media/transfers';
+import type { AppState, AppThunk } from '../../messenger/types';
+import { perSignIn } from '../background/per-sign-in';
+import type { OutboxEntry } from './outbox.slice';
+import { entriesSet, entryRemoved, selectEntries, selectEntry } from './outbox.slice';
+
+/** Each message is stored under a name of its own, so that two browser tabs cannot overwrite each other's. */
+const PREFIX = 'outbox/';
+
+const storageOf = perSignIn((): { restored?: Promise<void>; unstoredIds: Set<string> } => ({ unstoredIds: new Set() }));
+
+/** Reads what an earlier run left unsent, once. New messages wait for it, so that they queue behind. */
+export function restoreOutbox(): AppThunk<Promise<void>> {
+	return (dispatch, _getState, services) => {
+		async function restore() {
+			const names = await services.settings.names(PREFIX);
+			dispatch(entriesSet(compact(await Promise.all(names.map((name) => services.settings.read<OutboxEntry>(name))))));
+		}
+		return (storageOf(services).restored ??= restore().catch(() => void dispatch(deviceChanged({ storageFailed: true }))));
+	};
+}
+
+export const nextPlace = (state: AppState) => Math.max(Date.now(), (selectEntries(state).at(-1)?.place ?? 0) + 1);
+
+/** On a full device the message still goes, from memory, and the person is told that nothing is being saved. */
+export function saveEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
+	return async (dispatch, _getState, services) => {
+		// Queued before the store hears of it, so that the attempt which that starts finds it stored.
+		const written = services.settings.write(PREFIX + entry.id, entry);
+		dispatch(entriesSet([entry]));
+		try {
+			await written;
+		} catch {
+			storageOf(services).unstoredIds.add(entry.id);
+			dispatch(deviceChanged({ storageFailed: true }));
+		}
+	};
+}
+
+export function removeEntry(id: string): AppThunk {
+	return (dispatch, _getState, { settings }) => {
+		// One that stays behind is sent again at the next start, which the server takes as a repeat.
+		settings.remove(PREFIX + id).catch(noop);
+		dispatch(entryRemoved(id));
+	};
+}
+
+/** Waits until an entry is stored, and takes in that another tab has finished or cancelled it. */
+export function checkEntry(id: string): AppThunk<Promise<OutboxEntry | undefined>> {
+	return async (dispatch, getState, services) => {
+		const stored = await services.settings.read<OutboxEntry>(PREFIX + id);
+		if (!stored && !storageOf(services).unstoredIds.has(id)) dispatch(entryRemoved(id));
+		else if (stored?.isCancelled && selectEntry(getState(), id)) dispatch(entriesSet([stored]));
+		return selectEntry(getState(), id);
+	};
+}
+
+/** A forward names the original's file, which is not this entry's to discard. */
+export function discardFileOf({ message, forwardOf }: OutboxEntry): AppThunk {
+	return (dispatch) => void (message.body?.mediaId && !forwardOf && dispatch(discardMedia(message.body.mediaId)));
+}
+
+export function abandonEntriesOf(conversationId: string): AppThunk {
+	return (dispatch, getState) => {
+		for (const entry of selectEntries(getState()).filter(({ message }) => message.conversationId === conversationId)) {
+			dispatch(removeEntry(entry.id));
+			dispatch(discardFileOf(entry));
+		}
+	};
+}
