@@ -1,1 +1,3 @@
+export * from './local-push-gateway';
+export * from './mood';
 export * from './settings';

@@ -1,1 +1,5 @@
+export { moodChosen, moodSkipped, selectIsMoodDue } from './mood.slice';
+export type { Notifier, PushPermission } from './platform';
+export { selectPushPermission } from './push.slice';
+export { chooseQuietHours } from './settings-sync';
 export { appLockChosen, selectRequestedEmail, selectSettings, selectSettingsRefused, settingsChosen } from './settings.slice';

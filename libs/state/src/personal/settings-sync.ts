@@ -2,8 +2,14 @@ import { saveSettings, watchEmailChange, watchSettings } from '@bim/client';
 import { DEFAULT_SETTINGS } from '@bim/domain';
 import { omit, once } from 'es-toolkit';
 import { selectIsForeground } from '../account/device.slice';
-import type { AppSync, AppSyncContext } from '../messenger/types';
+import type { AppSync, AppSyncContext, AppThunk } from '../messenger/types';
 import { emailChangeReceived, selectSettings, settingsChosen, settingsReceived, settingsRefused, settingsSaved } from './settings.slice';
+
+/** Null switches them off. */
+export const chooseQuietHours =
+	(quietStart: string | null, quietEnd: string | null): AppThunk =>
+	(dispatch, _getState, { platform }) =>
+		void dispatch(settingsChosen({ quietStart, quietEnd, timeZone: platform.timeZone() }));
 
 function saveChanges({ services, dispatch, getState, onChange }: AppSyncContext) {
 	onChange(

@@ -8,6 +8,7 @@ import { deviceName } from './device-name';
 import { watchForeground, watchNetwork } from './device-state';
 import { importKey, keyVault } from './keys';
 import { media } from './media';
+import { notifier } from './notifier';
 
 export const platform: Platform = {
 	deviceName: deviceName(),
@@ -19,5 +20,6 @@ export const platform: Platform = {
 	watchNetwork,
 	watchForeground,
 	timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+	notifier,
 	media
 };
