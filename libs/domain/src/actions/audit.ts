@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import { cursorField, dateField, idField, millisField } from '../fields';
-import { LIMITS } from '../limits';
 import { defineActions, nothing, pageOf } from './define';
+import { pageSize } from './members';
+
+export const checkpointField = z
+	.string()
+	.trim()
+	.regex(/^\d{1,12}:[0-9a-f]{64}$/, 'This is not a checkpoint. Paste the whole line that an earlier check gave.');
 
 const auditEntryView = z.object({
 	id: idField,
@@ -27,7 +32,7 @@ export const auditActions = defineActions({
 			targetId: idField.optional(),
 			from: dateField.optional(),
 			to: dateField.optional(),
-			size: z.int().min(1).max(1000).default(LIMITS.listPage),
+			size: pageSize,
 			cursor: cursorField.optional()
 		}),
 		output: pageOf(auditEntryView)
@@ -36,7 +41,7 @@ export const auditActions = defineActions({
 		summary: 'Checks a stretch of the audit chain. Call it again with `next` until that is null.',
 		access: 'admin',
 		reads: true,
-		input: z.object({ checkpoint: z.string().max(200).optional().describe('Saved from an earlier check'), cursor: cursorField.optional() }),
+		input: z.object({ checkpoint: checkpointField.optional().describe('Saved from an earlier check'), cursor: cursorField.optional() }),
 		output: z.object({
 			checked: z.int(),
 			fault: z.object({ kind: z.enum(['edited', 'removed', 'inserted', 'cutOff']), entryId: z.string().nullable() }).nullable(),

@@ -5,6 +5,7 @@ import { LIMITS } from '../limits';
 import { created, defineActions, nothing, pageOf } from './define';
 
 export const roleField = z.enum(ASSIGNABLE_ROLES, 'Role must be member or admin.');
+export const pageSize = z.int().min(1).max(1000).default(LIMITS.listPage);
 const oneMember = z.object({ memberId: idField });
 
 const memberView = z.object({
@@ -40,6 +41,7 @@ export const memberActions = defineActions({
 			role: roleField.optional(),
 			sort: z.enum(['name', 'email', 'createdAt']).default('name'),
 			direction: z.enum(['asc', 'desc']).default('asc'),
+			size: pageSize,
 			cursor: cursorField.optional()
 		}),
 		output: pageOf(memberView)

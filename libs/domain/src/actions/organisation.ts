@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { defineActions, nothing, passwordProof } from './define';
 
 export const organisationNameField = lineUpTo('Organisation name', LIMITS.nameLength);
+export const reasonField = lineUpTo('Reason', LIMITS.descriptionLength);
 
 const domainField = z.string().trim().toLowerCase().regex(z.regexes.domain, 'Enter domains such as example.com.');
 const RETENTION_RANGE = 'Keep messages for 1 to 3650 days.';
@@ -33,7 +34,12 @@ export const organisationActions = defineActions({
 		access: 'admin',
 		reads: true,
 		input: z.object({ days: retentionDaysField }),
-		output: z.object({ messages: z.int(), media: z.int() })
+		output: z.object({
+			messages: z.int(),
+			media: z.int(),
+			held: z.int().describe('Further messages that would leave the chats but be kept under a legal hold'),
+			isPartial: z.boolean().describe('There are too many conversations to count them all, so these are lower bounds')
+		})
 	},
 	'retention.set': {
 		summary: 'Sets how long messages and media are kept; null keeps them for good.',
@@ -45,7 +51,7 @@ export const organisationActions = defineActions({
 	'hold.place': {
 		summary: "Places a legal hold on a member's conversations, which beats retention, edits and deletion.",
 		access: 'admin',
-		input: z.object({ memberId: idField, reason: lineUpTo('Reason', LIMITS.descriptionLength) }),
+		input: z.object({ memberId: idField, reason: reasonField }),
 		output: nothing
 	},
 	'hold.release': { summary: 'Releases a legal hold.', access: 'admin', input: z.object({ memberId: idField }), output: nothing }

@@ -1,7 +1,9 @@
 import { Refusal } from '@bim/domain';
+import { omit } from 'es-toolkit';
 import type { UserRecord } from 'firebase-admin/auth';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { auth, firestore, hasCode } from '../core/firebase';
+import { ignoring } from '../core/ignoring';
 import type { Collection, Org, Writer } from '../core/org';
 
 /** `accounts/{SHA-256 of the address}`: reserves an address and a uid, so that simultaneous adds agree on one Auth account. */
@@ -22,6 +24,14 @@ export function stageAddressClaim(writer: Writer, org: Org, memberId: string, em
 	writer.set(accountRef(email), { ...reserved, members: { ...reserved.members, [org.id]: memberId } });
 }
 
+/** An address's record once this organisation's member gives it up, so that they cannot sign in as its next holder. */
+export function releasedFrom(org: Org, account: AccountDoc, hasSignedIn: boolean): AccountDoc {
+	const members = omit(account.members, [org.id]);
+	if (Object.keys(members).length === 0) return { ...account, members, uid: randomUUID(), passwordSpent: true };
+	// An organisation that merely invited an address must not be able to void the password it has in another.
+	return { ...account, members, passwordSpent: account.passwordSpent || hasSignedIn };
+}
+
 // The suffix satisfies any password policy that a project may have.
 const unknowablePassword = () => `${randomBytes(24).toString('base64url')}aA1!`;
 
@@ -40,32 +50,30 @@ async function isBoundUnderAnotherAddress({ uid, email }: UserRecord): Promise<b
 	return docs.map((doc) => doc.data()).some((account) => account.email !== email && Object.keys(account.members).length > 0);
 }
 
+const holderOf = async (email: string) => (await auth().getUsers([{ email }])).users[0];
+
 async function settleUid({ uid, email, passwordSpent }: AccountDoc): Promise<string> {
 	if (await createUnlessTaken(uid, email)) return uid;
 
-	const [holder] = (await auth().getUsers([{ email }])).users;
-	// Firebase lets people move their account to another address, which takes the reserved uid with it.
-	if (!holder) return (await auth().createUser({ email, password: unknowablePassword() })).uid;
-
-	if (holder.uid !== uid) {
-		if (await isBoundUnderAnotherAddress(holder)) throw new Refusal('conflict', "Another member's sign-in account uses this address.", 'email');
-		if (!holder.emailVerified) {
-			// Anyone can register any address. Adopting the account would let them in once the real owner verified it.
-			await auth().deleteUsers([holder.uid]);
-			await createUnlessTaken(uid, email);
-			return uid;
-		}
+	const holder = await holderOf(email);
+	if (holder?.uid === uid) {
+		if (passwordSpent) await auth().updateUser(uid, { password: unknowablePassword() });
+		return uid;
 	}
-	if (passwordSpent) await auth().updateUser(holder.uid, { password: unknowablePassword() });
-	return holder.uid;
+	if (holder) {
+		if (await isBoundUnderAnotherAddress(holder)) throw new Refusal('conflict', "Another member's sign-in account uses this address.", 'email');
+		if (holder.emailVerified && !passwordSpent) return holder.uid;
+		// Anyone can register any address. Adopting the account would let them in once the real owner verified it.
+		await auth().deleteUser(holder.uid).catch(ignoring('auth/user-not-found'));
+		if ((await createUnlessTaken(uid, email)) || (await holderOf(email))?.uid === uid) return uid;
+	}
+	// Firebase lets people move their account to another address, which takes the reserved uid with it.
+	return (await auth().createUser({ email, password: unknowablePassword() })).uid;
 }
 
 /** Gives the uid of a reserved address's Auth account, which it creates when there is none. Safe to repeat. */
-export async function ensureAuthAccount(email: string): Promise<string> {
-	const account = (await accountRef(email).get()).data();
-	if (!account) throw new Error('The address has not been reserved.');
-
+export async function ensureAuthAccount(account: AccountDoc): Promise<string> {
 	const uid = await settleUid(account);
-	if (uid !== account.uid || account.passwordSpent) await accountRef(email).update({ uid, passwordSpent: false });
+	if (uid !== account.uid || account.passwordSpent) await accountRef(account.email).update({ uid, passwordSpent: false });
 	return uid;
 }

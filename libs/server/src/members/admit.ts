@@ -1,33 +1,78 @@
 import { Refusal } from '@bim/domain';
 import { FieldValue } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 import { firestore } from '../core/firebase';
 import { logFailure } from '../core/log';
 import type { Org } from '../core/org';
-import { ensureAuthAccount } from './accounts';
+import { readAll } from '../core/read-all';
+import { accountRef, ensureAuthAccount } from './accounts';
 import { memberRecordsOf, stageMemberChange } from './member-documents';
 import { sendResetMail } from './reset-mail';
 
-async function bindAccount(org: Org, memberId: string, email: string): Promise<void> {
-	const authUserId = await ensureAuthAccount(email);
-	await firestore().runTransaction(async (transaction) => {
-		const member = (await transaction.get(org.members.doc(memberId))).data();
-		if (member?.email === email && member.authUserId !== authUserId) stageMemberChange(transaction, org, memberId, member, { authUserId });
+export interface Entrant {
+	memberId: string;
+	email: string;
+}
+
+interface Admission extends Entrant {
+	authUserId?: string;
+	/** What went wrong, in words for admins. */
+	error: string | null;
+}
+
+// Far below Firebase Authentication's 500 requests a second.
+const AUTH_CALLS_AT_ONCE = 10;
+
+/** Takes a step for everyone who has come this far. One person's failure stops only them. */
+function advance(admissions: Admission[], step: (admission: Admission, index: number) => Promise<void>) {
+	const attempt = async (admission: Admission, index: number) => {
+		try {
+			if (!admission.error) await step(admission, index);
+		} catch (error) {
+			if (!(error instanceof Refusal)) logFailure('An invitation', error);
+			admission.error = error instanceof Refusal ? error.message : 'The invitation could not be sent. Send it again.';
+		}
+	};
+	return pMap(admissions, attempt, { concurrency: AUTH_CALLS_AT_ONCE });
+}
+
+function bindAccounts(org: Org, admissions: Admission[]): Promise<void> {
+	const refs = admissions.map(({ memberId }) => org.members.doc(memberId));
+	return firestore().runTransaction(async (transaction) => {
+		const members = await readAll(refs, transaction);
+		admissions.forEach(({ memberId, email, authUserId }, index) => {
+			const member = members[index];
+			const needsBinding = authUserId && member?.email === email && member.authUserId !== authUserId;
+			if (needsBinding) stageMemberChange(transaction, org, memberId, member, { authUserId });
+		});
 	});
 }
 
-/** The repeat-safe steps after an address is reserved: account, binding and mail. Gives what went wrong, which is also kept for admins. */
-export async function admit(org: Org, memberId: string, email: string, { invite }: { invite: boolean }): Promise<string | null> {
-	const record = memberRecordsOf(org).doc(memberId);
-	try {
-		await bindAccount(org, memberId, email);
-		if (!invite) return null;
-		await sendResetMail(email);
-		await record.update({ invitationSentAt: FieldValue.serverTimestamp(), invitationError: null });
-		return null;
-	} catch (error) {
-		if (!(error instanceof Refusal)) logFailure('An invitation', error);
-		const invitationError = error instanceof Refusal ? error.message : 'The invitation could not be sent. Send it again.';
-		await record.update({ invitationError });
-		return invitationError;
+/** The repeat-safe steps after addresses are reserved: account, binding and mail. Errors are also kept on the members' records. */
+export async function admitAll(org: Org, entrants: Entrant[], { invite }: { invite: boolean }): Promise<Admission[]> {
+	if (entrants.length === 0) return [];
+	const admissions = entrants.map(({ memberId, email }): Admission => ({ memberId, email, error: null }));
+	const accounts = await readAll(entrants.map(({ email }) => accountRef(email)));
+
+	await advance(admissions, async (admission, index) => {
+		const account = accounts[index];
+		if (!account) throw new Error('The address has not been reserved.');
+		admission.authUserId = await ensureAuthAccount(account);
+	});
+	await bindAccounts(org, admissions);
+	if (invite) await advance(admissions, ({ email }) => sendResetMail(email));
+
+	const batch = firestore().batch();
+	for (const { memberId, error } of admissions) {
+		const sent = invite && !error && { invitationSentAt: FieldValue.serverTimestamp() };
+		if (sent || error) batch.update(memberRecordsOf(org).doc(memberId), { invitationError: error, ...sent });
 	}
+	await batch.commit();
+	return admissions;
+}
+
+/** Admits one member, and gives what went wrong. */
+export async function admit(org: Org, memberId: string, email: string, options: { invite: boolean }): Promise<string | null> {
+	const [admission] = await admitAll(org, [{ memberId, email }], options);
+	return admission?.error ?? null;
 }

@@ -1,5 +1,5 @@
 import type { EmailChangeDoc, MemberDoc, StoredTime } from '@bim/domain';
-import { foldText, searchKeysOf } from '@bim/domain';
+import { foldText, MEMBER_STATUSES, searchKeysOf } from '@bim/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Org, Writer } from '../core/org';
 
@@ -8,10 +8,14 @@ export interface MemberRecordDoc {
 	lastSignInAt: StoredTime | null;
 	invitationSentAt: StoredTime | null;
 	invitationError: string | null;
+	/** Set from a removal until the member is out of every room. */
+	leavingSince: StoredTime | null;
 }
 
 export type NewMember = Pick<MemberDoc, 'email' | 'displayName' | 'departmentId' | 'role' | 'status'>;
 export type MemberChange = Partial<NewMember & Pick<MemberDoc, 'authUserId' | 'avatarUrl'>>;
+
+export const PRESENT_STATUSES = MEMBER_STATUSES.filter((status) => status !== 'removed');
 
 export const memberRecordsOf = (org: Org) => org.collection<MemberRecordDoc>('memberRecords');
 export const emailChangesOf = (org: Org) => org.collection<EmailChangeDoc>('emailChanges');
@@ -33,7 +37,7 @@ export function stageNewMember(writer: Writer, org: Org, memberId: string, membe
 		updatedAt: now
 	});
 	if (member.role === 'bot') return;
-	writer.create(memberRecordsOf(org).doc(memberId), { lastSignInAt: null, invitationSentAt: null, invitationError: null });
+	writer.create(memberRecordsOf(org).doc(memberId), { lastSignInAt: null, invitationSentAt: null, invitationError: null, leavingSince: null });
 }
 
 /** The one way to change a member, which keeps the derived fields in step. A new name or address needs `current` read in the same transaction. */

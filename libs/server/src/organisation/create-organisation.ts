@@ -41,7 +41,8 @@ export async function createOrganisation(input: z.input<typeof newOrganisation>)
 
 	const org = new Org(firestore().collection('orgs').doc().id);
 	const operator = { org, actorId: OPERATOR_ACTOR_ID };
-	const founder = { departmentId: null, status: 'active' } as const;
+	const bot = { email: '', displayName: i18n.t('server:botName'), role: 'bot', status: 'active', departmentId: null } as const;
+	const admin = { email: adminEmail, displayName: adminName, role: 'admin', status: 'active', department: null } as const;
 	const memberId = await firestore().runTransaction(async (transaction) => {
 		const account = (await transaction.get(accountRef(adminEmail))).data();
 		await stageFirstKeys(transaction, org);
@@ -58,8 +59,8 @@ export async function createOrganisation(input: z.input<typeof newOrganisation>)
 			webhookActive: false
 		});
 		stageAudit(transaction, operator, 'org.create', org.id, { name, before: null, after: { name, timeZone } });
-		stageNewMember(transaction, org, BOT_MEMBER_ID, { ...founder, email: '', displayName: i18n.t('server:botName'), role: 'bot' });
-		return stageAddition(transaction, operator, { ...founder, email: adminEmail, displayName: adminName, role: 'admin' }, account);
+		stageNewMember(transaction, org, BOT_MEMBER_ID, bot);
+		return stageAddition(transaction, operator, admin, account);
 	});
 
 	return { orgId: org.id, memberId, invitationError: await admit(org, memberId, adminEmail, { invite: true }) };

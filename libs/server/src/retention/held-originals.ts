@@ -2,6 +2,8 @@ import type { ConversationDoc, Loaded, MessageBody, MessageDoc, Sealed, StoredTi
 import { LIMITS } from '@bim/domain';
 import type { Binding } from '@bim/sealing';
 import { openJson, sealJson, UnverifiedError } from '@bim/sealing';
+import { chunk } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import type { Org, Writer } from '../core/org';
 import { conversationKeys } from '../keys/keyring';
@@ -13,13 +15,18 @@ interface HoldDoc {
 	placedAt: StoredTime;
 }
 
-/** `originals/{id}`: what a held message said before an edit or its deletion. No client can read it. */
+/** `originals/{id}`: what a held message said before an edit, its deletion or its expiry. No client can read it. */
 export interface OriginalDoc extends Pick<MessageDoc, 'conversationId' | 'senderId' | 'kind' | 'mediaId' | 'createdAt'> {
 	messageId: string;
 	/** A `MessageBody` under the conversation's key. */
 	body: Sealed;
 	replacedAt: StoredTime;
 }
+
+type ConversationScope = Pick<ConversationDoc, 'type' | 'memberIds'>;
+
+/** The most values that Firestore takes in an `in` filter. */
+const MOST_ALTERNATIVES = 30;
 
 export const holdsOf = (org: Org) => org.collection<HoldDoc>('holds');
 export const originalsOf = (org: Org) => org.collection<OriginalDoc>('originals');
@@ -28,29 +35,37 @@ export function originalBinding(org: Org, id: string, { senderId, kind }: Pick<O
 	return ['original', org.id, id, senderId, kind];
 }
 
+export function nullIfUnverified(error: unknown): null {
+	if (error instanceof UnverifiedError) return null;
+	throw error;
+}
+
 export async function heldMemberIds(org: Org): Promise<Set<string>> {
 	const { docs } = await holdsOf(org).limit(LIMITS.holds).select().get();
 	return new Set(docs.map(({ id }) => id));
 }
 
-/** A hold covers the conversations that its member is in, and what they wrote in rooms they have left. */
-export const isHeld = (heldIds: Set<string>, participantIds: string[], senderId?: string) =>
-	(senderId !== undefined && heldIds.has(senderId)) || participantIds.some((memberId) => heldIds.has(memberId));
-
-/** Adds a copy of a held message to the write that edits or deletes it. True when it is held, and so its media must stay. */
-export async function stageHeldOriginal(
-	writer: Writer,
+/** A hold covers the conversations that its member is in or has written in, so that leaving a room does not lift it. */
+export async function isConversationHeld(
 	org: Org,
-	conversation: Pick<ConversationDoc, 'memberIds'>,
-	message: Loaded<MessageDoc>
+	heldIds: Set<string>,
+	conversationId: string,
+	{ type, memberIds }: ConversationScope
 ): Promise<boolean> {
-	if (!isHeld(await heldMemberIds(org), conversation.memberIds, message.senderId)) return false;
+	if (memberIds.some((memberId) => heldIds.has(memberId))) return true;
+	if (type === 'direct') return false;
 
-	const body = await openMessage(org, message).catch((error: unknown) => {
-		if (error instanceof UnverifiedError) return null;
-		throw error;
-	});
-	if (!body) return true;
+	const writings: Query[] = [org.messages(conversationId), originalsOf(org).where('conversationId', '==', conversationId)];
+	const searches = chunk([...heldIds], MOST_ALTERNATIVES).flatMap((ids) =>
+		writings.map((query) => query.where('senderId', 'in', ids).limit(1).select().get())
+	);
+	return (await Promise.all(searches)).some(({ empty }) => !empty);
+}
+
+/** Keeps what a message says now. One that is deleted, or that fails verification, has nothing to keep. */
+export async function stageOriginal(writer: Writer, org: Org, message: Loaded<MessageDoc>): Promise<void> {
+	const body = await openMessage(org, message).catch(nullIfUnverified);
+	if (!body) return;
 
 	const { id: messageId, conversationId, senderId, kind, mediaId, createdAt, editedAt } = message;
 	const id = `${conversationId}-${messageId}-${editedAt ?? 0}`;
@@ -64,7 +79,13 @@ export async function stageHeldOriginal(
 		createdAt: Timestamp.fromMillis(createdAt),
 		replacedAt: FieldValue.serverTimestamp()
 	});
-	return true;
+}
+
+/** Adds a copy of a held message to the write that edits or deletes it. True when it is held, and so its media must stay. */
+export async function stageHeldOriginal(writer: Writer, org: Org, conversation: ConversationScope, message: Loaded<MessageDoc>): Promise<boolean> {
+	const isHeld = await isConversationHeld(org, await heldMemberIds(org), message.conversationId, conversation);
+	if (isHeld) await stageOriginal(writer, org, message);
+	return isHeld;
 }
 
 export async function openOriginal(org: Org, id: string, original: OriginalDoc): Promise<MessageBody> {
