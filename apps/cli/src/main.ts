@@ -1,4 +1,6 @@
 import { Command } from 'commander';
+import { addAuditCommands } from './commands/audit';
+import { addExportCommand } from './commands/export';
 import { addMemberCommands } from './commands/members';
 import { addOrgCommands } from './commands/org';
 import { reportFailure } from './exit';
@@ -6,6 +8,8 @@ import { reportFailure } from './exit';
 const COMMANDS = [
 	// In the order that the help lists them.
 	addOrgCommands,
+	addAuditCommands,
+	addExportCommand,
 	addMemberCommands
 ];
 
