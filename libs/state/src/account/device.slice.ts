@@ -6,11 +6,13 @@ interface DeviceState {
 	/** Taken to be so until Firestore says otherwise, so that the offline bar does not flash at every start. */
 	reachesServer: boolean;
 	isForeground: boolean;
+	/** Behind its lock the app counts as in the background, so it marks nothing read and shows nobody as online. */
+	isLocked: boolean;
 	/** Something could not be saved, most likely because the device is full. */
 	storageFailed: boolean;
 }
 
-const initialState: DeviceState = { hasNetwork: true, reachesServer: true, isForeground: true, storageFailed: false };
+const initialState: DeviceState = { hasNetwork: true, reachesServer: true, isForeground: true, isLocked: false, storageFailed: false };
 
 export const deviceSlice = createSlice({
 	name: 'device',
@@ -21,7 +23,7 @@ export const deviceSlice = createSlice({
 	selectors: {
 		selectHasNetwork: (state) => state.hasNetwork,
 		selectIsOffline: (state) => !state.hasNetwork || !state.reachesServer,
-		selectIsForeground: (state) => state.isForeground,
+		selectIsForeground: (state) => state.isForeground && !state.isLocked,
 		selectStorageFailed: (state) => state.storageFailed
 	}
 });

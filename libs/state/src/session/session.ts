@@ -52,11 +52,11 @@ export class Session<Store> {
 
 	/** Gives the organisations to pick from when the address belongs to several; call again with one's id. */
 	async signIn(credentials: Credentials, orgId?: string): Promise<OrganisationChoice[] | undefined> {
+		// A sign-out that was cut short may have left the last person's data behind.
+		await this.setup.wipe?.();
 		const enrolled = await enrolDevice(this.setup.connection, credentials, this.setup.deviceName, orgId);
 		if (Array.isArray(enrolled)) return enrolled;
 
-		// A sign-out that was cut short may have left the last person's data behind.
-		await this.setup.wipe?.();
 		await this.setup.storage.setItem(IDENTITY, JSON.stringify(enrolled));
 		await this.open(enrolled);
 		return undefined;
