@@ -19,7 +19,8 @@ export const auditEntryCreated = onDocumentCreated(
 
 export const moodEntryCreated = onDocumentCreated(
 	{ ...RETRIED, document: 'orgs/{orgId}/moods/{id}' },
-	({ params, data }) => data && server.countMood(new server.Org(params.orgId), toLoaded(params.id, data.data() as MoodEntryDoc))
+	({ params, data }) =>
+		data && server.moodEntryCreated(new server.Org(params.orgId), toLoaded(params.id, data.data() as MoodEntryDoc), data.createTime.toMillis())
 );
 
 export const jobCreated = onDocumentCreated({ ...COMMON_OPTIONS, document: 'orgs/{orgId}/jobs/{id}' }, ({ params }) =>

@@ -1,9 +1,10 @@
-import type { AuditEntryDoc, ConversationDoc, Loaded, MessageDoc, OrganisationDoc } from '@bim/domain';
+import type { AuditEntryDoc, ConversationDoc, Loaded, MessageDoc, MoodEntryDoc, OrganisationDoc } from '@bim/domain';
 import { toLoaded } from '@bim/domain';
 import { firestore } from './core/firebase';
 import { logFailure } from './core/log';
 import type { Org } from './core/org';
 import { allOrgs } from './core/org';
+import { countMood } from './dashboard';
 import { advanceDueJobs, advanceJob } from './jobs/runner';
 import { SUBJECTS } from './subjects';
 
@@ -39,6 +40,10 @@ export async function auditEntryCreated(org: Org, entry: Loaded<AuditEntryDoc>):
 
 	const parts = SUBJECTS.map((subject) => subject.onAudited?.(org, entry, organisation));
 	await finishAll('The work after an audit entry', parts);
+}
+
+export async function moodEntryCreated(org: Org, entry: Loaded<MoodEntryDoc>, createdAt: number): Promise<void> {
+	if (isNews((await org.ref.get()).data(), createdAt)) await countMood(org, entry);
 }
 
 export const jobCreated = (org: Org, jobId: string) => advanceJob(JOB_KINDS, org, jobId);

@@ -3,8 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { addColleague, newEmail, newOrganisation, sendText } from '../../support/people';
 
-const PATIENTLY = { timeout: 45_000, interval: 250 };
-
 it('starts at nothing, counts a retried send once, and still counts it after its deletion', async () => {
 	const { org, admin } = await newOrganisation();
 	const figures = () => admin.call('dashboard.get', { days: 7 });
@@ -28,6 +26,6 @@ it('starts at nothing, counts a retried send once, and still counts it after its
 	}
 	await admin.call('member.suspend', { memberId: cleo.memberId });
 
-	await expect.poll(figures, PATIENTLY).toMatchObject({ users: 2, messages: 1, media: 0, activeRooms: 1, mood: 4.3 });
+	await expect.poll(figures).toMatchObject({ users: 2, messages: 1, media: 0, activeRooms: 1, mood: 4.3 });
 	expect((await figures()).daily).toHaveLength(7);
 });

@@ -49,9 +49,8 @@ it('equals the formulas worked out directly from what was sent', async () => {
 			const date = localDate(at, scene.timeZone);
 			entries.set(moodEntryId(memberId, date), { memberId, date, score });
 		}
-		// The real trigger counts each entry too, and must not double it.
 		for (const [id, entry] of entries) {
-			await countMood(org, { id, ...entry });
+			await Promise.all([countMood(org, { id, ...entry }), countMood(org, { id, ...entry })]);
 			await org.collection('moods').doc(id).create(entry);
 		}
 

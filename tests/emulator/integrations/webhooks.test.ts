@@ -6,8 +6,6 @@ import { backend } from '../../support/backend';
 import { addColleague, newOrganisation, sendText } from '../../support/people';
 import { startReceiver } from '../../support/receiver';
 
-const PATIENTLY = { timeout: 45_000, interval: 250 };
-
 async function organisationWithWebhook(answer) {
 	const { org, admin } = await newOrganisation();
 	const room = await admin.call('room.create', { name: 'Support', memberIds: [] });
@@ -31,7 +29,7 @@ it('signs each event, and tells nothing of a direct message but ids, kind and ti
 	const inRoom = await sendText(admin, room.id, 'Café at 10?');
 	const direct = await admin.call('direct.open', { memberId: ben.memberId });
 	const inPrivate = await sendText(admin, direct.id, 'About your salary');
-	await expect.poll(() => receiver.deliveries.length, PATIENTLY).toBe(3);
+	await expect.poll(() => receiver.deliveries.length).toBe(3);
 
 	for (const { raw, headers } of receiver.deliveries) {
 		expect(await verify(secret, raw, headers['x-hub-signature-256'])).toBe(true);
@@ -52,7 +50,7 @@ it('retries 3 times under one id, then shows the failure', async () => {
 
 	const { id } = await admin.call('webhook.test', {});
 
-	await expect.poll(listed, PATIENTLY).toMatchObject([{ id, event: 'ping', state: 'failed', attempts: 4, outcome: 'HTTP 400' }]);
+	await expect.poll(listed).toMatchObject([{ id, event: 'ping', state: 'failed', attempts: 4, outcome: 'HTTP 400' }]);
 	expect(receiver.deliveries.map((delivery) => delivery.id)).toEqual([id, id, id, id]);
 });
 
@@ -65,7 +63,7 @@ it('delivers once when a trigger repeats, and does not loop when the receiver po
 	replying.url = `${functionsUrl(backend)}/post/${room.id}/${key}`;
 
 	await sendText(admin, room.id, 'Anyone there?');
-	await expect.poll(listed, PATIENTLY).toMatchObject([{ state: 'delivered', attempts: 1 }]);
+	await expect.poll(listed).toMatchObject([{ state: 'delivered', attempts: 1 }]);
 	await repeatTriggers(org, room.id);
 
 	expect(await listed()).toHaveLength(1);

@@ -1,7 +1,7 @@
 import { isIntegrationSender } from '@bim/domain';
 import type { Subject } from '../core/subject';
 import { createApiKey, listApiKeys, revokeApiKey } from './api-keys';
-import { deliver, deliveryJob, forgetOldDeliveries } from './webhooks/delivery';
+import { announce, deliveryJob, forgetOldDeliveries } from './webhooks/delivery';
 import { getWebhook, removeWebhook, setWebhook, testWebhook } from './webhooks/manage';
 
 export { POST_STATUS, postToRoom } from './posting/post-to-room';
@@ -21,11 +21,11 @@ export const integrations: Subject = {
 		// Integrations' own posts fire no event, so a receiver that posts back cannot start a loop.
 		const isFromMember = message.kind !== 'system' && !isIntegrationSender(message.senderId);
 		if (!organisation.webhookActive || !isFromMember) return;
-		await deliver(org, { event: 'message.created', conversationId: message.conversationId, messageId: message.id }, message.createdAt);
+		await announce(org, { event: 'message.created', conversationId: message.conversationId, messageId: message.id }, message.createdAt);
 	},
 	async onAudited(org, { action, targetId, at }, organisation) {
 		if (action !== 'member.add' || !targetId || !organisation.webhookActive) return;
-		await deliver(org, { event: 'member.added', memberId: targetId }, at);
+		await announce(org, { event: 'member.added', memberId: targetId }, at);
 	},
 	sweep: forgetOldDeliveries
 };

@@ -11,7 +11,7 @@ import { jobsOf, stageJob } from '../../jobs/job';
 import type { WebhookEvent } from './event-data';
 import { dataOf } from './event-data';
 import { signedPost } from './signed-post';
-import { currentWebhook } from './target';
+import { currentWebhook, webhookRef } from './target';
 
 interface Delivery {
 	about: WebhookEvent;
@@ -49,6 +49,12 @@ export async function deliver(org: Org, about: WebhookEvent, at: number, batch =
 	stageJob(batch, { org, actorId: SYSTEM_ACTOR_ID }, deliveryJob, { id, cursor: { about, at, outcome: null } });
 	await commitOnce(batch);
 	return id;
+}
+
+/** A trigger can run late, and a receiver must not hear of what happened before it was set up. */
+export async function announce(org: Org, about: WebhookEvent, at: number): Promise<void> {
+	const webhook = (await webhookRef(org).get()).data();
+	if (webhook && at >= webhook.setAt.toMillis()) await deliver(org, about, at);
 }
 
 const deliveriesOf = (org: Org) => jobsOf<Delivery>(org).where('kind', '==', deliveryJob.name).orderBy('createdAt', 'desc');

@@ -1,6 +1,7 @@
-import type { Sealed } from '@bim/domain';
+import type { Sealed, StoredTime } from '@bim/domain';
 import type { Binding } from '@bim/sealing';
 import { openJson, sealJson } from '@bim/sealing';
+import { Timestamp } from 'firebase-admin/firestore';
 import type { Org } from '../../core/org';
 import { keyringOf } from '../../keys/keyring';
 import type { WebhookTarget } from './signed-post';
@@ -11,6 +12,7 @@ export interface WebhookDoc {
 	url: Sealed;
 	secret: Sealed;
 	active: boolean;
+	setAt: StoredTime;
 }
 
 export const webhookRef = (org: Org) => org.collection<WebhookDoc>('webhooks').doc('current');
@@ -19,7 +21,7 @@ export const webhookBinding = (org: Org, field: keyof WebhookTarget): Binding =>
 export async function sealWebhook(org: Org, target: WebhookTarget): Promise<WebhookDoc> {
 	const keys = (await keyringOf(org)).keysFor('integrations');
 	const seal = (field: keyof WebhookTarget) => sealJson(keys, webhookBinding(org, field), target[field]);
-	return { orgId: org.id, url: await seal('url'), secret: await seal('secret'), active: true };
+	return { orgId: org.id, url: await seal('url'), secret: await seal('secret'), active: true, setAt: Timestamp.now() };
 }
 
 export async function openWebhook(org: Org, webhook: WebhookDoc | undefined): Promise<WebhookTarget | null> {
