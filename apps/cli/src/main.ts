@@ -1,8 +1,10 @@
 import { Command } from 'commander';
 import { addAuditCommands } from './commands/audit';
+import { addBackupCommands } from './commands/backup';
 import { addExportCommand } from './commands/export';
 import { addMemberCommands } from './commands/members';
 import { addOrgCommands } from './commands/org';
+import { addSecretCommands } from './commands/secret';
 import { reportFailure } from './exit';
 
 const COMMANDS = [
@@ -10,6 +12,8 @@ const COMMANDS = [
 	addOrgCommands,
 	addAuditCommands,
 	addExportCommand,
+	addBackupCommands,
+	addSecretCommands,
 	addMemberCommands
 ];
 

@@ -62,5 +62,11 @@ export async function openJson<Value>(keys: KeySet, binding: Binding, sealed: Se
 	return JSON.parse(decoder.decode(await open(keys, binding, sealed, () => base64.decode(sealed.data)))) as Value;
 }
 
+/** The same content in the same place, under the current key. */
+export async function reseal(keys: KeySet, binding: Binding, { data, ...label }: Sealed<string | Uint8Array>): Promise<Sealed<string | Uint8Array>> {
+	if (typeof data === 'string') return sealJson(keys, binding, await openJson(keys, binding, { ...label, data }));
+	return sealBytes(keys, binding, await openBytes(keys, binding, { ...label, data }));
+}
+
 /** A key that has only one version, such as a device's own. */
 export const singleKey = (key: CipherKey): KeySet => ({ current: 1, at: (version) => (version === 1 ? key : undefined) });

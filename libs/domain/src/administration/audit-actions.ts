@@ -37,6 +37,7 @@ export const AUDIT_ACTIONS = [
 	'room.archive',
 	'room.unarchive',
 	'encryption.rotate',
+	'encryption.destroy',
 	'secret.rotate',
 	'backup.create',
 	'backup.restore',

@@ -1,6 +1,7 @@
 import type { Sealed, StoredTime } from '@bim/domain';
 import { MINUTE_MS, Refusal } from '@bim/domain';
 import type { Binding, KeySet } from '@bim/sealing';
+import type { Transaction } from 'firebase-admin/firestore';
 import { Timestamp } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
 import type { Org, Writer } from '../core/org';
@@ -16,7 +17,7 @@ export interface KeyringDoc {
 }
 
 /** What a derived key is for. */
-export type KeyScope = `conversation:${string}` | 'avatars' | 'integrations' | 'imports';
+export type KeyScope = `conversation:${string}` | 'avatars' | 'integrations';
 
 export const KEY_CACHE_MS = MINUTE_MS;
 
@@ -49,10 +50,14 @@ export class Keyring {
 
 const cache = new LRUCache<string, Keyring>({ max: 1000, ttl: KEY_CACHE_MS });
 
-export async function freshKeyring(org: Org): Promise<Keyring> {
-	const stored = (await keyringRef(org).get()).data();
+export async function storedKeyring(org: Org, transaction?: Transaction): Promise<KeyringDoc> {
+	const stored = (await (transaction?.get(keyringRef(org)) ?? keyringRef(org).get())).data();
 	if (!stored) throw new Refusal('misconfigured', "The organisation's key is missing. Restore it from a backup.");
+	return stored;
+}
 
+export async function freshKeyring(org: Org): Promise<Keyring> {
+	const stored = await storedKeyring(org);
 	const versions = new Map<number, Buffer>();
 	for (const [version, { wrapped }] of Object.entries(stored.versions)) {
 		versions.set(Number(version), await unwrapKey(keyBinding(org, Number(version)), wrapped));

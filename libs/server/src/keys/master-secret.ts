@@ -13,7 +13,7 @@ export const newMasterSecret = () => randomBytes(KEY_BYTES).toString('base64url'
  * The master secret as a key set whose versions are fingerprints, so a wrapped key names the secret that opens it.
  * While the secret is being rotated the variable lists several, separated by commas; the first one wraps.
  */
-export function masterKeys(): KeySet {
+export function masterKeys(): KeySet & { fingerprints: number[] } {
 	const listed = process.env[MASTER_SECRET_NAME]?.trim();
 	if (!listed) throw new Refusal('misconfigured', `The master secret is missing. Set ${MASTER_SECRET_NAME}.`);
 
@@ -23,7 +23,7 @@ export function masterKeys(): KeySet {
 	}
 	const keys = new Map(secrets.map((secret) => [deriveKey(secret, 'fingerprint').readUInt32BE(), nodeCipherKey(deriveKey(secret, 'wrap'))]));
 	const [current = 0] = keys.keys();
-	return { current, at: (fingerprint) => keys.get(fingerprint) };
+	return { current, fingerprints: [...keys.keys()], at: (fingerprint) => keys.get(fingerprint) };
 }
 
 export const wrapKey = async (binding: Binding, rawKey: Buffer): Promise<Sealed> => sealJson(masterKeys(), binding, rawKey.toString('base64'));
@@ -38,3 +38,5 @@ export async function unwrapKey(binding: Binding, wrapped: Sealed): Promise<Buff
 		throw new Refusal('misconfigured', `The master secret in ${MASTER_SECRET_NAME} is not the one that this data was sealed under.`);
 	}
 }
+
+export const rewrapKey = async (binding: Binding, wrapped: Sealed) => wrapKey(binding, await unwrapKey(binding, wrapped));

@@ -1,3 +1,14 @@
 import type { Subject } from '../core/subject';
+import { encryptionStatus, rotateOrganisationKey } from './key-rotation';
+import { resealJob } from './reseal-job';
+import { reportHeldSecrets } from './secret-rotation';
 
-export const security: Subject = {};
+export { backUp } from './backup/back-up';
+export { restore } from './backup/restore';
+export { rotateMasterSecret } from './secret-rotation';
+
+export const security: Subject = {
+	handlers: { 'encryption.status': encryptionStatus, 'encryption.rotate': rotateOrganisationKey },
+	jobs: [resealJob],
+	sweep: reportHeldSecrets
+};
