@@ -61,3 +61,13 @@
 .Toastify__close-button {
 	color: var(--text);
 }
+
+/* Where anchors are not supported, a popover opens in the middle of the window. */
+@utility under-anchor {
+	@supports (position-area: bottom) {
+		inset: auto;
+		margin: 4px 0;
+		position-area: bottom span-left;
+		position-try-fallbacks: flip-block;
+	}
+}
