@@ -12,6 +12,8 @@ const SHIPPED_AS_MODULES = [
 	'@hookform',
 	'@reduxjs',
 	'react-redux',
+	'd3-',
+	'internmap',
 	'immer',
 	'i18next',
 	'react-i18next',
