@@ -47,7 +47,7 @@ export class DeviceMediaStore implements MediaStore {
 	}
 
 	async url(id: string): Promise<string> {
-		const opening = this.opened.get(id) ?? this.file(id).then((file) => this.disk.open(id, file, file.mime));
+		const opening = this.opened.get(id) ?? this.open(id);
 		this.opened.set(id, opening);
 		try {
 			return await opening;
@@ -79,6 +79,13 @@ export class DeviceMediaStore implements MediaStore {
 	async file(id: string): Promise<MediaFile & Label> {
 		const label = JSON.parse(new TextDecoder().decode(await this.unseal(nameOf(id, LABEL)))) as Label;
 		return { ...label, readPart: (part) => this.unseal(nameOf(id, part)) };
+	}
+
+	private async open(id: string): Promise<string> {
+		const file = await this.file(id);
+		const url = await this.disk.open(id, file, file.mime);
+		if (this.signal?.aborted) this.disk.close(url);
+		return url;
 	}
 
 	private async seal(name: string, clear: Uint8Array): Promise<void> {

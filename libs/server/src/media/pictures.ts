@@ -14,7 +14,7 @@ export async function cleanPicture(upload: Uint8Array, kind: 'image' | 'avatar')
 	try {
 		if (kind === 'avatar') return { full: await picture().resize(AVATAR_PIXELS, AVATAR_PIXELS).toBuffer() };
 		return {
-			full: await picture().toBuffer(),
+			full: await picture().jpeg({ quality: 88, force: false }).toBuffer(),
 			thumbnail: await picture().resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, { fit: 'inside', withoutEnlargement: true }).webp().toBuffer()
 		};
 	} catch {

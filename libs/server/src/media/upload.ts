@@ -6,7 +6,7 @@ import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
 import type { Caller, Handler } from '../core/subject';
 import { ChunkedFile, deleteChunks } from './chunks';
-import { deleteMedia } from './delete-media';
+import { discardUpload } from './delete-media';
 import { checkRecording, checkSignature } from './inspect';
 import type { Media } from './media-doc';
 import { abandonedAt, mediaIn, mediaRef, newUpload } from './media-doc';
@@ -49,14 +49,14 @@ async function storeLastPart(org: Org, media: Media, part: number, bytes: Uint8A
 	return { state: 'uploaded', sizeBytes: full.length, thumbnailBytes: thumbnail?.length ?? null };
 }
 
-async function storePart(org: Org, media: Media, part: number, bytes: Uint8Array): Promise<Partial<Media>> {
+async function storePart(caller: Caller, media: Media, part: number, bytes: Uint8Array): Promise<Partial<Media>> {
 	try {
 		if (part === 0) await checkSignature(media, bytes);
-		if (part === partCount(media.uploadBytes) - 1) return await storeLastPart(org, media, part, bytes);
-		await uploadOf(org, media).writePart(part, bytes);
+		if (part === partCount(media.uploadBytes) - 1) return await storeLastPart(caller.org, media, part, bytes);
+		await uploadOf(caller.org, media).writePart(part, bytes);
 		return {};
 	} catch (error) {
-		if (error instanceof Refusal && error.reason === 'invalid') await deleteMedia(org, media.id);
+		if (error instanceof Refusal && error.reason === 'invalid') await discardUpload(caller, { mediaId: media.id });
 		throw error;
 	}
 }
@@ -82,7 +82,7 @@ export async function receivePart(caller: Caller, mediaId: string, part: number,
 	const [, length] = partSpan(media.uploadBytes, part);
 	if (bytes.length !== length) throw new Refusal('invalid', `Part ${part} must be ${length} bytes long.`, 'part');
 
-	const change = await storePart(org, media, part, bytes);
+	const change = await storePart(caller, media, part, bytes);
 	if (!(await countPart(org, mediaId, part, change))) {
 		await deleteChunks(org, mediaId);
 		throw forbidden();

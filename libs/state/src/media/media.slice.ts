@@ -48,6 +48,6 @@ const mediaSlice = createSlice({
 	}
 });
 
-export const mediaReducers = (keep: Keep) => ({ media: keep(mediaSlice, 'cache', ['progress', 'uris']) });
+export const mediaReducers = (keep: Keep) => ({ media: keep(mediaSlice, 'cache', ['progress', 'uris', 'playingId']) });
 export const { transferAdvanced, transferEnded, fileCached, fileOpened, fileClosed, filesRemoved, voicePlayed, voiceStopped } = mediaSlice.actions;
 export const { selectCachedFiles, selectTransferProgress, selectFileUri, selectIsVoicePlaying } = mediaSlice.selectors;

@@ -1,11 +1,11 @@
 import { DeviceMediaStore, ServerMediaStore } from '@bim/client';
 import { Semaphore } from 'es-toolkit';
-import type { Services } from '../messenger/types';
+import { perSignIn } from '../chat/background/per-sign-in';
 
-/** Leaves a browser's few connections to one host free for sending messages. */
-const DOWNLOADS_AT_ONCE = 4;
+/** Leaves some of a browser's few connections to one host free for sending messages. */
+const DOWNLOADS_AT_ONCE = 3;
 
-function openStores({ platform, connection, call, signal }: Services) {
+export const mediaStoresOf = perSignIn(({ platform, connection, call, signal }) => {
 	const device = new DeviceMediaStore(platform.media, platform.deviceKey.load, signal);
 	return {
 		device,
@@ -14,12 +14,4 @@ function openStores({ platform, connection, call, signal }: Services) {
 		/** So that the rows that show one file, such as an avatar, share its download. */
 		openings: new Map<string, Promise<void>>()
 	};
-}
-
-const storesBySignIn = new WeakMap<Services, ReturnType<typeof openStores>>();
-
-export function mediaStoresOf(services: Services) {
-	const stores = storesBySignIn.get(services) ?? openStores(services);
-	storesBySignIn.set(services, stores);
-	return stores;
-}
+});

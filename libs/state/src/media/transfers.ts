@@ -3,7 +3,6 @@ import { downloadId } from '@bim/client';
 import type { MediaKind } from '@bim/domain';
 import { checkFile } from '@bim/domain';
 import type { AppThunk } from '../messenger/types';
-import type { CachedFile } from './media.slice';
 import { fileCached, filesRemoved, selectCachedFiles, transferAdvanced, transferEnded } from './media.slice';
 import { mediaStoresOf } from './stores';
 
@@ -43,9 +42,9 @@ export function removeFiles(ids: string[]): AppThunk {
 	};
 }
 
-export function forgetFiles(isDoomed: (file: CachedFile) => boolean): AppThunk {
+export function forgetConversationMedia(conversationId: string): AppThunk {
 	return (dispatch, getState) => {
-		const doomed = Object.entries(selectCachedFiles(getState())).filter(([, file]) => isDoomed(file));
+		const doomed = Object.entries(selectCachedFiles(getState())).filter(([, file]) => file.conversationId === conversationId);
 		dispatch(removeFiles(doomed.map(([id]) => id)));
 	};
 }
@@ -58,8 +57,6 @@ export function forgetMedia(mediaId: string): AppThunk {
 		if (ids.some((id) => id in cached)) dispatch(removeFiles(ids));
 	};
 }
-
-export const forgetConversationMedia = (conversationId: string) => forgetFiles((file) => file.conversationId === conversationId);
 
 /** Drops the file of a cancelled message. If the server cannot be told, its sweep removes what had arrived. */
 export function discardMedia(mediaId: string): AppThunk {

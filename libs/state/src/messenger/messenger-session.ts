@@ -11,6 +11,7 @@ import { createStore } from '../core/create-store';
 import type { Keep } from '../core/reducers';
 import type { CoreServices } from '../core/services';
 import { startSync } from '../core/sync';
+import { mediaSync } from '../media/media-sync';
 import { PERSONAL_SYNCS } from '../personal/syncs';
 import { Session } from '../session/session';
 import { SealedStorage } from '../storage/sealed-storage';
@@ -60,7 +61,7 @@ async function openStore(core: CoreServices, platform: Platform): Promise<AppSto
 		const persistor = persistStore(store, null, rehydrated);
 		startSync(store, ({ onChange }) => onChange(selectIsForeground, (isForeground) => void (isForeground || persistor.flush())));
 	});
-	for (const sync of [platformSync, accountSync, ...CHAT_SYNCS, ...PERSONAL_SYNCS]) startSync(store, sync);
+	for (const sync of [platformSync, accountSync, ...CHAT_SYNCS, mediaSync, ...PERSONAL_SYNCS]) startSync(store, sync);
 	return store;
 }
 
