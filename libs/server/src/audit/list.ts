@@ -7,7 +7,7 @@ import { readAll } from '../core/read-all';
 import type { Handler } from '../core/subject';
 import { readOrganisation } from '../organisation/read-organisation';
 import { requireOrderedDays, withinDays } from '../organisation/within-days';
-import { auditOf } from './stage-audit';
+import { auditOf, writeAudit } from './stage-audit';
 
 async function actorNames(org: Org, actorIds: string[]): Promise<Map<string, string | undefined>> {
 	const members = await readAll(actorIds.map((id) => org.members.doc(id)));
@@ -31,3 +31,5 @@ export const listAudit: Handler<'audit.list'> = async ({ org }, { from, to, size
 	});
 	return { items, next };
 };
+
+export const recordExport: Handler<'export.record'> = (caller, detail) => writeAudit(caller, 'export.record', null, detail);

@@ -1,5 +1,6 @@
 import type { AuditAction, AuditEntryDoc, StoredTime } from '@bim/domain';
 import { FieldValue } from 'firebase-admin/firestore';
+import { firestore } from '../core/firebase';
 import type { Org, Writer } from '../core/org';
 import type { Actor } from '../core/subject';
 
@@ -15,4 +16,11 @@ export function stageAudit(writer: Writer, actor: Actor, action: AuditAction, ta
 	const at = FieldValue.serverTimestamp();
 	writer.create(entry, { orgId: org.id, actorId, action, targetId, at, detail });
 	writer.create(auditQueueOf(org).doc(entry.id), { at });
+}
+
+/** For an event that changes nothing else, such as an export. */
+export async function writeAudit(actor: Actor, action: AuditAction, targetId: string | null, detail: AuditEntryDoc['detail']): Promise<void> {
+	const batch = firestore().batch();
+	stageAudit(batch, actor, action, targetId, detail);
+	await batch.commit();
 }

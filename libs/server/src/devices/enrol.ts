@@ -3,7 +3,7 @@ import { notActive, Refusal, SECOND_MS } from '@bim/domain';
 import { sortBy } from 'es-toolkit';
 import type { DecodedIdToken, UserRecord } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
-import { stageAudit } from '../audit/stage-audit';
+import { stageAudit, writeAudit } from '../audit/stage-audit';
 import { auth, firestore } from '../core/firebase';
 import { Org } from '../core/org';
 import type { Allowance } from '../core/rate-limit';
@@ -41,12 +41,9 @@ async function membershipsOf(token: DecodedIdToken, onlyOrgId?: string): Promise
 }
 
 async function auditRefusals(memberships: Membership[], device: string, reason?: string): Promise<void> {
-	if (memberships.length === 0) return;
-	const batch = firestore().batch();
 	for (const { member, ...actor } of memberships) {
-		stageAudit(batch, actor, 'signin.refused', actor.actorId, { name: member.displayName, device, reason: reason ?? member.status });
+		await writeAudit(actor, 'signin.refused', actor.actorId, { name: member.displayName, device, reason: reason ?? member.status });
 	}
-	await batch.commit();
 }
 
 /** Null when the member lost their access since they were looked up. */

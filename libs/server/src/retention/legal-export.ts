@@ -2,8 +2,7 @@ import type { ConversationDoc, MessageBody, MessageKind } from '@bim/domain';
 import { forbidden, toLoaded } from '@bim/domain';
 import { memoize } from 'es-toolkit';
 import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { stageAudit } from '../audit/stage-audit';
-import { firestore } from '../core/firebase';
+import { writeAudit } from '../audit/stage-audit';
 import type { Org } from '../core/org';
 import { readPage, whereGiven } from '../core/page';
 import type { Actor } from '../core/subject';
@@ -101,9 +100,7 @@ export async function beginLegalExport(operator: Actor, { memberId, reason, from
 	if (!member) throw forbidden();
 
 	const request = { reason, from: from ?? null, to: to ?? null };
-	const batch = firestore().batch();
-	stageAudit(batch, operator, 'export.legal', memberId, { name: member.displayName, ...request });
-	await batch.commit();
+	await writeAudit(operator, 'export.legal', memberId, { name: member.displayName, ...request });
 
 	return {
 		scope: { organisation: { id: org.id, name }, member: { id: memberId, name: member.displayName, email: member.email }, timeZone, ...request },
