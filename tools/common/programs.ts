@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { inRoot } from './paths';
 import { Problem } from './problem';
 
 const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome', '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome'];
@@ -14,7 +15,7 @@ function findInstalled(name: string): string | undefined {
 }
 
 /** An installed command is likely to have Firestore's emulator already, which the project's own copy must download. */
-export const firebaseCommand = () => findInstalled('firebase') ?? 'firebase';
+export const firebaseCommand = () => findInstalled('firebase') ?? inRoot('node_modules/.bin/firebase');
 
 export function requireJava(): void {
 	if (!findInstalled('java')) throw new Problem('The Firestore emulator needs Java: install Java 17 or later and put `java` on your PATH.');

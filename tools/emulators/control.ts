@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { inRoot } from '../common/paths';
 import { Problem } from '../common/problem';
-import { DEMO_PROJECT } from './plan';
+import { DEMO_API_KEY, DEMO_PROJECT } from './plan';
 import type { Ports } from './ports';
 import { LOOPBACK } from './ports';
 
 const PROJECT_PATH = `/emulator/v1/projects/${DEMO_PROJECT}`;
 
-export interface Mail {
+interface Mail {
 	email: string;
 	requestType: string;
 	oobCode: string;
@@ -29,7 +29,11 @@ export const protectFromEnumeration = (ports: Ports) =>
 	ask(ports.auth, 'PATCH', `${PROJECT_PATH}/config`, { emailPrivacyConfig: { enableImprovedEmailPrivacy: true } });
 
 /** The emulator sends no mail, but lists the links that have not been followed. */
-export const unusedMails = async (ports: Ports) => (await ask<{ oobCodes: Mail[] }>(ports.auth, 'GET', `${PROJECT_PATH}/oobCodes`)).oobCodes;
+export const unusedMails = async (ports: Pick<Ports, 'auth'>) =>
+	(await ask<{ oobCodes: Mail[] }>(ports.auth, 'GET', `${PROJECT_PATH}/oobCodes`)).oobCodes;
+
+export const setPassword = (ports: Pick<Ports, 'auth'>, { oobCode }: Mail, newPassword: string) =>
+	ask(ports.auth, 'POST', `/identitytoolkit.googleapis.com/v1/accounts:resetPassword?key=${DEMO_API_KEY}`, { oobCode, newPassword });
 
 export const exportData = (ports: Ports, folder: string) => ask(ports.hub, 'POST', '/_admin/export', { path: folder });
 

@@ -1,6 +1,7 @@
 import { mapValues, pick } from 'es-toolkit';
 import path from 'node:path';
-import { writeJson, writeSecret, writeText } from '../common/files';
+import { writeFunctionsSettings } from '../bundle/functions-settings';
+import { writeJson, writeSecret } from '../common/files';
 import type { EmulatorPlan } from './plan';
 import { LOOPBACK } from './ports';
 
@@ -10,7 +11,11 @@ import { LOOPBACK } from './ports';
  */
 const CONCURRENT_CALLS = 6;
 
-export async function writeFirebaseFiles({ folder, functionsFolder, ports }: EmulatorPlan, masterSecret: string, host: string): Promise<void> {
+export async function writeFirebaseFiles(
+	{ backend, folder, functionsFolder, ports }: EmulatorPlan,
+	masterSecret: string,
+	host: string
+): Promise<void> {
 	await writeJson(path.join(folder, 'firebase.json'), {
 		firestore: {},
 		functions: { source: path.relative(folder, functionsFolder) },
@@ -23,13 +28,15 @@ export async function writeFirebaseFiles({ folder, functionsFolder, ports }: Emu
 			singleProjectMode: false
 		}
 	});
-	const origins = [ports.phone, ports.console].map((port) => `http://${LOOPBACK}:${port}`);
-	await writeText(path.join(functionsFolder, '.env'), `BIM_ALLOWED_ORIGINS=${origins.join(',')}\n`);
+	const webOrigins = [ports.phone, ports.console].map((port) => `http://${LOOPBACK}:${port}`);
+	await writeFunctionsSettings(functionsFolder, { region: backend.region, minInstances: 0, webOrigins });
 	// Without this file the emulator would ask Google's Secret Manager.
 	await writeSecret(path.join(functionsFolder, '.secret.local'), `BIM_MASTER_SECRET=${masterSecret}\n`);
-	// The command fetches its message of the day unless it has a fresh one.
-	await writeJson(path.join(folder, 'configstore/firebase-tools.json'), { motd: { fetched: Date.now() } });
 }
+
+/** The command fetches its message of the day unless it has a fresh one. */
+export const writeFirebasePreferences = ({ folder }: EmulatorPlan) =>
+	writeJson(path.join(folder, 'configstore/firebase-tools.json'), { motd: { fetched: Date.now() } });
 
 /** Keeps the `firebase` command offline, and apart from the user's own login and other emulators. */
 export function firebaseEnvironment({ folder, ports }: EmulatorPlan, temporaryFolder: string) {

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { Problem } from '../common/problem';
 import { firebaseCommand, requireJava } from '../common/programs';
 import { loadRules, protectFromEnumeration } from './control';
-import { firebaseEnvironment, writeFirebaseFiles } from './firebase-setup';
+import { firebaseEnvironment, writeFirebaseFiles, writeFirebasePreferences } from './firebase-setup';
 import type { EmulatorPlan } from './plan';
 import { DEMO_PROJECT } from './plan';
 import { LOOPBACK, requireFreePorts } from './ports';
@@ -47,6 +47,7 @@ export async function launchEmulators(plan: EmulatorPlan, options: LaunchOptions
 	requireJava();
 	await requireFreePorts(Object.values(omit(plan.ports, ['phone', 'console'])));
 	await writeFirebaseFiles(plan, masterSecret, host);
+	await writeFirebasePreferences(plan);
 
 	// Not below the project, because the workers' socket paths may be only about 100 characters long.
 	const temporaryFolder = await mkdtemp(path.join(tmpdir(), 'bim-'));

@@ -6,6 +6,7 @@ import type { Ports, Use } from './ports';
 import { LOOPBACK, portsFor } from './ports';
 
 export const DEMO_PROJECT = 'demo-bim';
+export const DEMO_API_KEY = 'demo-key';
 
 /** Where one set of emulators listens and keeps its working files. */
 export interface EmulatorPlan {
@@ -17,7 +18,7 @@ export interface EmulatorPlan {
 }
 
 export function emulatorBackend({ auth, firestore, functions }: Ports, host = LOOPBACK): BackendConfig {
-	return backendConfigSchema.parse({ projectId: DEMO_PROJECT, apiKey: 'demo-key', emulators: { host, auth, firestore, functions } });
+	return backendConfigSchema.parse({ projectId: DEMO_PROJECT, apiKey: DEMO_API_KEY, emulators: { host, auth, firestore, functions } });
 }
 
 export function planFor(use: Use): EmulatorPlan {

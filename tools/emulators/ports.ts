@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, retry } from 'es-toolkit';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { Problem } from '../common/problem';
@@ -20,7 +20,7 @@ const USUAL_PORTS = {
 const LARGEST_OFFSET = 50_000;
 
 /** Each use has ports of its own, so that all can run at once. */
-const SHIFT_BY_USE = { start: 0, test: 10, bench: 20, trial: 30 };
+const SHIFT_BY_USE = { start: 0, test: 10, secondTest: 20, bench: 30 };
 
 export type Use = keyof typeof SHIFT_BY_USE;
 export type Ports = typeof USUAL_PORTS;
@@ -33,12 +33,17 @@ export function portsFor(use: Use): Ports {
 	return mapValues(USUAL_PORTS, (port) => port + offset + SHIFT_BY_USE[use]);
 }
 
+async function listenBriefly(port: number): Promise<void> {
+	const probe = createServer().listen(port, LOOPBACK);
+	await once(probe, 'listening');
+	await once(probe.close(), 'close');
+}
+
+/** Waits a moment for each, since emulators whose launcher has just died take one to stop. */
 export async function requireFreePorts(ports: number[]): Promise<void> {
 	for (const port of ports) {
-		const probe = createServer().listen(port, LOOPBACK);
-		await once(probe, 'listening').catch(() => {
-			throw new Problem(`Port ${port} is in use: stop the program that holds it, or move every port with BIM_PORT_OFFSET=1000.`);
+		await retry(() => listenBriefly(port), { retries: 8, delay: 400 }).catch(() => {
+			throw new Problem(`Port ${port} is in use: stop the program that holds it, or shift every port, as in BIM_PORT_OFFSET=1000.`);
 		});
-		await once(probe.close(), 'close');
 	}
 }

@@ -9,6 +9,7 @@ import { readJson, writeJson } from '../common/files';
 import type { LoopbackGuard } from '../offline/loopback-guard';
 import { prepareLoopbackGuard } from '../offline/loopback-guard';
 import { loadRules, reloadFunctions } from './control';
+import { fetchFirestoreEmulator } from './firestore-download';
 import { launchEmulators } from './launch';
 import type { EmulatorPlan } from './plan';
 import { environmentFor, planFor } from './plan';
@@ -38,6 +39,7 @@ export async function ownerOf(plan: EmulatorPlan): Promise<Owner | undefined> {
 
 async function start(plan: EmulatorPlan, guard: LoopbackGuard) {
 	const masterSecret = randomBytes(32).toString('base64url');
+	await fetchFirestoreEmulator(plan);
 	await bundleFunctions(plan.functionsFolder, guard.preload);
 	const { stop } = await launchEmulators(plan, { masterSecret, environment: guard.environment });
 	await writeJson(ownerFile(plan), { pid: process.pid, masterSecret } satisfies Owner);

@@ -10,14 +10,13 @@ import { LOOPBACK } from '../emulators/ports';
 import { withPageSettings } from './page-settings';
 
 interface ServeOptions {
-	host?: string;
 	/** Any free port, unless given. */
 	port?: number;
 	routes?: Record<string, RequestListener>;
 }
 
 /** Serves a web build, pointed at this backend. */
-export async function serveWeb(folder: string, backend: BackendConfig, { host = LOOPBACK, port = 0, routes }: ServeOptions = {}) {
+export async function serveWeb(folder: string, backend: BackendConfig, { port = 0, routes }: ServeOptions = {}) {
 	const page = withPageSettings(await readFile(path.join(folder, 'index.html'), 'utf8'), backend);
 	const sendPage: RequestListener = (_request, response) =>
 		response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8', 'Cache-Control': 'no-store', 'X-Frame-Options': 'DENY' }).end(page);
@@ -27,7 +26,7 @@ export async function serveWeb(folder: string, backend: BackendConfig, { host = 
 	const server = createServer((request, response) => {
 		const [route = '/'] = (request.url ?? '/').split('?');
 		(listeners.get(route) ?? sendFile)(request, response);
-	}).listen(port, host);
+	}).listen(port, LOOPBACK);
 	await once(server, 'listening');
 	return {
 		url: `http://${LOOPBACK}:${(server.address() as AddressInfo).port}`,
