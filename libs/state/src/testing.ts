@@ -5,6 +5,8 @@ import { createStore } from './core/create-store';
 import { messengerReducers } from './messenger/reducers';
 import type { AppState, AppStore, Services } from './messenger/types';
 
+export * from './chat/test-scene';
+
 const IDENTITY: Identity = { orgId: 'org', memberId: 'me', deviceId: 'device' };
 
 /** The messenger's real reducers with no server, storage or background work. `state` is merged over the initial state. */

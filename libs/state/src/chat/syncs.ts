@@ -1,4 +1,5 @@
 import type { AppSync } from '../messenger/types';
+import { reconnectSync } from './background/reconnect-sync';
 import { expirySync } from './history/expiry-sync';
 import { historySync } from './history/history-sync';
 import { listSync } from './list/list-sync';
@@ -11,6 +12,7 @@ import { signalsSync } from './presence/signals';
 import { viewSync } from './view/view-sync';
 
 export const CHAT_SYNCS: AppSync[] = [
+	reconnectSync,
 	outboxSync,
 	membersSync,
 	listSync,

@@ -18,7 +18,7 @@ import { cachedHistories, holdHistory } from './hold-history';
 const COUNTED_UNREAD = 100;
 const CAUGHT_UP_AT_ONCE = 4;
 
-function tallyOf(history: History, myId: string): Tally {
+export function tallyOf(history: History, myId: string): Tally {
 	const cached = messagesIn(history, history.latest.ids.slice(0, LIMITS.cachedMessages));
 	const incoming = cached.filter(({ senderId }) => senderId !== myId).slice(0, COUNTED_UNREAD);
 	return { revision: history.revision, incomingTimes: incoming.map(({ createdAt }) => createdAt), oldestAt: cached.at(-1)?.createdAt ?? null };

@@ -42,7 +42,7 @@ export function selectLastActivityAt(state: AppState, id: string): number {
 	return chat ? lastActivityOf(chat, selectOutgoingByConversation(state)[id]) : 0;
 }
 
-const previewOf = weakMapMemoize(({ id, senderId, kind, body, status }: Message): ChatPreview => {
+export const previewOf = weakMapMemoize(({ id, senderId, kind, body, status }: Message): ChatPreview => {
 	return { messageId: id, senderId, kind, text: body?.text, isDeleted: false, isUnverified: false, status };
 });
 
