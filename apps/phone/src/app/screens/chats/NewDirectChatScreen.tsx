@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { MemberDirectory } from '../../components/MemberDirectory';
+import { Screen } from '../../componentUI';
+import { usePalette } from '../../theme';
+import { useStyles } from './styles';
+import { useOpenDirectChat } from './useOpenDirectChat';
+
+export function NewDirectChatScreen() {
+	const { t } = useTranslation(['chat', 'common']);
+	const styles = useStyles();
+	const palette = usePalette();
+	const { open, isOpening } = useOpenDirectChat();
+	const spinner = <ActivityIndicator aria-label={t('common:loading')} color={palette.accentText} style={styles.headerAction} />;
+	return (
+		<Screen title={t('list.newDirect')} actions={isOpening && spinner}>
+			<View style={styles.column}>
+				<MemberDirectory onPick={({ id }) => open(id)} />
+			</View>
+		</Screen>
+	);
+}

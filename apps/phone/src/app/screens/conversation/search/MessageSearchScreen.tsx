@@ -1,0 +1,78 @@
+import { useMessageSearch } from '@bim/state';
+import { FlashList } from '@shopify/flash-list';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import { EmptyState, Screen, SearchBox, SkeletonRows } from '../../../componentUI';
+import type { ScreenProps } from '../../../navigation/routes';
+import { excerptOf } from './excerpt';
+import { MessageLink } from './MessageLink';
+import { SearchProgress } from './SearchProgress';
+import { useStyles } from './styles';
+
+const SEARCH_DELAY_MS = 250;
+const STAY_AT_TOP = { disabled: true };
+
+type Hit = ReturnType<typeof useMessageSearch>['hits'][number];
+
+const HitRow = memo(function HitRow({ hit: { message, ranges }, namesConversation }: { hit: Hit; namesConversation: boolean }) {
+	const styles = useStyles();
+	return (
+		<MessageLink message={message} namesConversation={namesConversation}>
+			{excerptOf(message.body?.text ?? '', ranges).map(({ text, isMatch }, index) =>
+				isMatch ? (
+					<Text key={index} testID="match" style={styles.match}>
+						{text}
+					</Text>
+				) : (
+					text
+				)
+			)}
+		</MessageLink>
+	);
+});
+
+export function MessageSearchScreen({ route: { params } }: ScreenProps<'MessageSearch'>) {
+	const { t } = useTranslation('chat');
+	const styles = useStyles();
+	const [query, setQuery] = useState(params.query ?? '');
+	const [words] = useDebounce(query.trim(), SEARCH_DELAY_MS);
+	const search = useMessageSearch(words, params.conversationId);
+	const isEverywhere = !params.conversationId;
+
+	function renderHits() {
+		if (search.status === 'idle')
+			return <EmptyState icon="text-search" title={t('search.idleTitle')} description={t('search.idleDescription')} />;
+		if (search.hits.length === 0 && search.status === 'searching') return <SkeletonRows count={3} />;
+		if (search.hits.length === 0)
+			return <EmptyState icon="magnify-close" title={t('search.noHitsTitle')} description={t('search.noHitsDescription')} />;
+		return (
+			<FlashList
+				key={words}
+				data={search.hits}
+				keyExtractor={({ message }) => `${message.conversationId}/${message.id}`}
+				renderItem={({ item }) => <HitRow hit={item} namesConversation={isEverywhere} />}
+				maintainVisibleContentPosition={STAY_AT_TOP}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={styles.hits}
+			/>
+		);
+	}
+
+	return (
+		<Screen title={t('search.title')}>
+			<View style={styles.column}>
+				<SearchBox
+					autoFocus
+					value={query}
+					onChangeText={setQuery}
+					placeholder={t(isEverywhere ? 'search.everywhere' : 'conversation.search')}
+					style={styles.box}
+				/>
+				<SearchProgress {...search} />
+				{renderHits()}
+			</View>
+		</Screen>
+	);
+}
