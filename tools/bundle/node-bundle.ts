@@ -32,9 +32,9 @@ export async function bundleForNode(entry: string, outfile: string, options: Bui
 const NO_METADATA_SERVER = `if (process.env.FUNCTIONS_EMULATOR) process.env.METADATA_SERVER_DETECTION = 'none';`;
 
 /** Writes a folder that Firebase can deploy or emulate, with the workspace's libraries inlined. */
-export async function bundleFunctions(folder: string, preload?: string): Promise<void> {
+export async function bundleFunctions(folder: string, { entry = 'apps/functions/src/index.ts', preload = '' } = {}): Promise<void> {
 	const banner = ['"use strict";', NO_METADATA_SERVER, preload ? `require(${JSON.stringify(preload)});` : ''].join('\n');
-	await bundleForNode('apps/functions/src/index.ts', path.join(folder, 'index.js'), { banner: { js: banner } });
+	await bundleForNode(entry, path.join(folder, 'index.js'), { banner: { js: banner } });
 	await writeJson(path.join(folder, 'package.json'), {
 		name: 'bim-functions',
 		private: true,

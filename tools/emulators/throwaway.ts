@@ -37,19 +37,19 @@ export async function ownerOf(plan: EmulatorPlan): Promise<Owner | undefined> {
 	return isGone ? undefined : owner;
 }
 
-async function start(plan: EmulatorPlan, guard: LoopbackGuard) {
+async function start(plan: EmulatorPlan, bundle: () => Promise<void>, guard: LoopbackGuard) {
 	const masterSecret = randomBytes(32).toString('base64url');
 	await fetchFirestoreEmulator(plan);
-	await bundleFunctions(plan.functionsFolder, guard.preload);
+	await bundle();
 	const { stop } = await launchEmulators(plan, { masterSecret, environment: guard.environment });
 	await writeJson(ownerFile(plan), { pid: process.pid, masterSecret } satisfies Owner);
 	return { masterSecret, release: () => stop().then(() => rm(ownerFile(plan))) };
 }
 
-async function borrow(plan: EmulatorPlan, guard: LoopbackGuard, { masterSecret }: Owner) {
+async function borrow(plan: EmulatorPlan, bundle: () => Promise<void>, { masterSecret }: Owner) {
 	const readBundle = () => readFile(path.join(plan.functionsFolder, 'index.js'), 'utf8');
 	const loaded = await readBundle();
-	await bundleFunctions(plan.functionsFolder, guard.preload);
+	await bundle();
 	if (loaded !== (await readBundle())) await reloadFunctions(plan.ports);
 	await loadRules(plan.ports);
 	return { masterSecret, release: undefined };
@@ -59,11 +59,16 @@ async function borrow(plan: EmulatorPlan, guard: LoopbackGuard, { masterSecret }
  * Does some work on emulators whose data is thrown away, and fails if any process reached past loopback meanwhile.
  * Emulators already running for this use are brought up to date and left running.
  */
-export async function withEmulators<Result>(use: Exclude<Use, 'start'>, work: (emulators: ThrowawayEmulators) => Promise<Result>): Promise<Result> {
+export async function withEmulators<Result>(
+	use: Exclude<Use, 'start'>,
+	work: (emulators: ThrowawayEmulators) => Promise<Result>,
+	{ functionsEntry }: { functionsEntry?: string } = {}
+): Promise<Result> {
 	const plan = planFor(use);
 	const guard = await prepareLoopbackGuard(plan.folder);
+	const bundle = () => bundleFunctions(plan.functionsFolder, { entry: functionsEntry, preload: guard.preload });
 	const owner = await ownerOf(plan);
-	const { masterSecret, release } = await (owner ? borrow(plan, guard, owner) : start(plan, guard));
+	const { masterSecret, release } = await (owner ? borrow(plan, bundle, owner) : start(plan, bundle, guard));
 	try {
 		const result = await work({ ...plan, environment: { ...environmentFor(plan, masterSecret), ...guard.environment } });
 		await guard.verify();
