@@ -2,13 +2,13 @@ import * as z from 'zod';
 import type { ImportRow } from '../actions/imports';
 import { roleField } from '../actions/members';
 import { departmentNameField, displayNameField, emailField } from '../fields';
-import { departmentKey } from './department-key';
 import type { ColumnMatch, ColumnSources } from './match-columns';
 import { matchColumns } from './match-columns';
 import type { ColumnMapping } from './member-columns';
 import { headerKey, isPasswordHeader, STATUS_HEADERS } from './member-columns';
 import type { Table, TableRow } from './read-table';
 import { readTable } from './read-table';
+import { departmentKey } from './tidy-text';
 
 export interface MemberFileRow extends ImportRow {
 	/** What the file alone decides. Whether an `add` is in fact an update, only the server knows. */

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
 import { isKnownHeader } from './member-columns';
+import { tidyText } from './tidy-text';
 
 export interface TableRow {
 	/** Where the row starts in the file, counted from 1. */
@@ -18,12 +19,6 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const OPENING_LINES = 50;
 
 const unreadable = (message: string) => new Refusal('invalid', message, 'file');
-const tidy = (cell: string) =>
-	cell
-		.replace(/\u200b/g, '')
-		.replace(/\s+/g, ' ')
-		.trim()
-		.normalize('NFC');
 const holdsAddress = ({ cells }: TableRow) => cells.some((cell) => /^[^\s@]+@[^\s@]+$/.test(cell));
 
 function textOf(bytes: Uint8Array): string {
@@ -44,7 +39,7 @@ function split(text: string, separator: string): { rows: TableRow[]; brokenLine?
 	const rows = data.map((cells) => {
 		const line = nextLine;
 		nextLine += cells.join('').split('\n').length;
-		return { line, cells: cells.map(tidy) };
+		return { line, cells: cells.map(tidyText) };
 	});
 	return { rows: rows.filter(({ cells }) => cells.some(Boolean)), brokenLine: errors[0] && rows[errors[0].row ?? 0]?.line };
 }

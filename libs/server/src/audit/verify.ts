@@ -12,7 +12,13 @@ import { auditOf, auditQueueOf } from './stage-audit';
 
 type Verdict = ActionOutput<'audit.verify'>;
 type Fault = Verdict['fault'];
-type IsSigned = (entryId: string, link: LinkDoc | undefined) => boolean;
+
+interface Check {
+	org: Org;
+	/** How many entries one call looks at. */
+	size: number;
+	isSigned: (entryId: string, link: LinkDoc | undefined) => boolean;
+}
 
 const ENTRIES_PER_CALL = 1000;
 const CUT_OFF: Fault = { kind: 'cutOff', entryId: null };
@@ -24,32 +30,38 @@ const progressSchema = z.object({
 	checkpoint: checkpointField.optional()
 });
 
-function faultAt(entryId: string, link: LinkDoc, entry: AuditEntryDoc | undefined, before: ChainEnd, isSigned: IsSigned): Fault {
+const linksAt = async (org: Org, position: number) => (await linksOf(org).where('position', '==', position).limit(2).get()).docs;
+
+async function faultAt({ org, isSigned }: Check, entryId: string, link: LinkDoc, entry: AuditEntryDoc | undefined, before: ChainEnd): Promise<Fault> {
 	if (link.position <= before.length) return { kind: 'inserted', entryId };
-	if (!isSigned(entryId, link)) return { kind: link.position === before.length + 1 ? 'edited' : 'inserted', entryId };
+	if (!isSigned(entryId, link)) {
+		const fillsItsPlace = link.position === before.length + 1 && (await linksAt(org, link.position)).length === 1;
+		return { kind: fillsItsPlace ? 'edited' : 'inserted', entryId };
+	}
 	if (link.previousSignature !== before.signature) return { kind: 'removed', entryId: link.previousId };
 	if (!entry) return { kind: 'removed', entryId };
 	return digestOf(entry) === link.digest ? null : { kind: 'edited', entryId };
 }
 
-async function walkLinks(org: Org, start: ChainEnd, isSigned: IsSigned): Promise<{ end: ChainEnd; fault: Fault; hasMore: boolean }> {
+async function walkLinks(check: Check, start: ChainEnd): Promise<{ end: ChainEnd; fault: Fault; hasMore: boolean }> {
+	const { org, size } = check;
 	const head = (await headRef(org).get()).data() ?? EMPTY_CHAIN;
-	const { docs } = await linksOf(org).where('position', '>', start.length).orderBy('position').limit(ENTRIES_PER_CALL).get();
+	const { docs } = await linksOf(org).where('position', '>', start.length).orderBy('position').limit(size).get();
 	const entries = await readAll(docs.map(({ id }) => auditOf(org).doc(id)));
 
 	let end = start;
 	for (const [index, doc] of docs.entries()) {
 		const link = doc.data();
-		const fault = faultAt(doc.id, link, entries[index], end, isSigned);
+		const fault = await faultAt(check, doc.id, link, entries[index], end);
 		if (fault) return { end, fault, hasMore: false };
 		end = { length: link.position, entryId: doc.id, signature: link.signature };
 	}
-	const hasMore = docs.length === ENTRIES_PER_CALL;
+	const hasMore = docs.length === size;
 	return { end, hasMore, fault: !hasMore && end.length < head.length ? { kind: 'cutOff', entryId: head.entryId } : null };
 }
 
-async function findUnlinked(org: Org, cursor: string | undefined, isSigned: IsSigned): Promise<{ fault: Fault; next: string | null }> {
-	const { docs, next } = await readPage(auditOf(org), { orderBy: 'at', size: ENTRIES_PER_CALL, cursor });
+async function findUnlinked({ org, size, isSigned }: Check, cursor?: string): Promise<{ fault: Fault; next: string | null }> {
+	const { docs, next } = await readPage(auditOf(org), { orderBy: 'at', size, cursor });
 	const links = await readAll(docs.map(({ id }) => linksOf(org).doc(id)));
 
 	for (const { id: entryId } of docs.filter(({ id }, index) => !isSigned(id, links[index]))) {
@@ -63,26 +75,28 @@ async function findUnlinked(org: Org, cursor: string | undefined, isSigned: IsSi
 /** Whoever cuts off the tail can move the head back too, but cannot bring back the link that a checkpoint names. */
 async function reachesCheckpoint(org: Org, checkpoint: string, end: ChainEnd): Promise<boolean> {
 	const [position, signature] = checkpoint.split(':');
-	const [link] = (await linksOf(org).where('position', '==', Number(position)).limit(1).get()).docs;
+	const [link] = await linksAt(org, Number(position));
 	return Number(position) <= end.length && link?.data().signature === signature;
 }
 
-export async function verifyAudit(org: Org, { cursor, ...given }: CheckedInput<'audit.verify'>): Promise<Verdict> {
+export async function verifyAudit(org: Org, { cursor, ...given }: CheckedInput<'audit.verify'>, size = ENTRIES_PER_CALL): Promise<Verdict> {
 	const progress = cursor ? decodeCursor(progressSchema, cursor) : { end: EMPTY_CHAIN };
 	const checkpoint = given.checkpoint ?? progress.checkpoint;
 	const { auditKey } = await keyringOf(org);
-	const isSigned: IsSigned = (entryId, link) => link !== undefined && link.signature === signatureOf(auditKey, org, entryId, link);
+	const check: Check = {
+		org,
+		size,
+		isSigned: (entryId, link) => link !== undefined && link.signature === signatureOf(auditKey, org, entryId, link)
+	};
 	if (!cursor) await chainAudit(org);
 
-	const { end, fault, hasMore } = progress.entriesCursor
-		? { ...progress, fault: null, hasMore: false }
-		: await walkLinks(org, progress.end, isSigned);
+	const { end, fault, hasMore } = progress.entriesCursor ? { ...progress, fault: null, hasMore: false } : await walkLinks(check, progress.end);
 	const verdict: Verdict = { checked: end.length - progress.end.length, fault, checkpoint: null, next: null };
 	if (fault) return verdict;
 	if (hasMore) return { ...verdict, next: encodeCursor({ checkpoint, end }) };
 	if (checkpoint && !(await reachesCheckpoint(org, checkpoint, end))) return { ...verdict, fault: CUT_OFF };
 
-	const unlinked = await findUnlinked(org, progress.entriesCursor, isSigned);
+	const unlinked = await findUnlinked(check, progress.entriesCursor);
 	if (unlinked.fault) return { ...verdict, fault: unlinked.fault };
 	if (unlinked.next) return { ...verdict, next: encodeCursor({ checkpoint, end, entriesCursor: unlinked.next }) };
 	// Every log begins with its organisation's creation.

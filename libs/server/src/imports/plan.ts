@@ -1,5 +1,5 @@
 import type { ImportRow, ImportRowOutcome, MemberDoc, OrganisationDoc } from '@bim/domain';
-import { departmentKey, LIMITS, repeatedAddress } from '@bim/domain';
+import { departmentKey, LIMITS, repeatedAddress, tidyText } from '@bim/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readAll } from '../core/read-all';
 import type { Actor } from '../core/subject';
@@ -55,7 +55,7 @@ function judgeExisting(row: MarkedRow, member: MemberDoc, isImporter: boolean, d
 	if (isImporter && row.role === 'member') return { outcome: 'error', reason: 'An import cannot take away your own admin role.' };
 
 	const changes = [
-		row.displayName !== member.displayName && 'name',
+		tidyText(row.displayName) !== tidyText(member.displayName) && 'name',
 		row.department !== null && departments.get(departmentKey(row.department))?.id !== member.departmentId && 'department',
 		row.role !== null && row.role !== member.role && `role (to ${row.role})`
 	].filter(Boolean);
