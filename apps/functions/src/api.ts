@@ -2,7 +2,7 @@ import { Refusal, REFUSAL_STATUS } from '@bim/domain';
 import { logFailure, runAction } from '@bim/server';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { withSecurityHeaders } from './headers';
-import { ALLOWED_ORIGINS, COMMON_OPTIONS } from './options';
+import { ALLOWED_ORIGINS, COMMON_OPTIONS, MIN_INSTANCES } from './options';
 
 const CODE_BY_STATUS = { 400: 'invalid-argument', 403: 'permission-denied', 429: 'resource-exhausted', 503: 'unavailable' } as const;
 
@@ -18,7 +18,7 @@ function toHttpsError(error: unknown): HttpsError {
 	return new HttpsError('internal', 'The server met an unexpected fault.');
 }
 
-const OPTIONS = { ...COMMON_OPTIONS, cors: ALLOWED_ORIGINS, minInstances: Number(process.env.BIM_MIN_INSTANCES ?? 0) };
+const OPTIONS = { ...COMMON_OPTIONS, cors: ALLOWED_ORIGINS, minInstances: MIN_INSTANCES };
 
 export const api = withSecurityHeaders(
 	onCall(OPTIONS, async ({ auth, data }) => {

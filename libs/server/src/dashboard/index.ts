@@ -1,4 +1,5 @@
 import type { Subject } from '../core/subject';
+import { readOrganisation } from '../organisation/read-organisation';
 import { countMessage, forgetCountedEvents } from './count';
 import { dashboardFigures } from './figures';
 
@@ -8,8 +9,8 @@ export { dashboardFigures };
 export const dashboard: Subject = {
 	handlers: {
 		async 'dashboard.get'({ org }, { days }) {
-			const organisation = (await org.ref.get()).data();
-			return dashboardFigures(org, organisation?.timeZone ?? 'UTC', days, Date.now());
+			const { timeZone } = await readOrganisation(org);
+			return dashboardFigures(org, timeZone, days, Date.now());
 		}
 	},
 	onMessageCreated: countMessage,

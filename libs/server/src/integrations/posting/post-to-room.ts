@@ -45,8 +45,8 @@ export async function postToRoom(key: string, roomId: string, body: Uint8Array):
 	if (room.archived) return 'channel_is_archived';
 
 	const batch = firestore().batch();
-	const senderId = integrationSenderId(apiKey.id);
-	await stageMessage(batch, org, { id: randomUUID(), conversationId: roomId, senderId, kind: 'text', body: { text, senderName: apiKey.label } });
+	const heading = { id: randomUUID(), conversationId: roomId, senderId: integrationSenderId(apiKey.id) };
+	await stageMessage(batch, org, { ...heading, kind: 'text', body: { text, senderName: apiKey.label } }, room.memberIds.length);
 	await batch.commit();
 	return 'ok';
 }
