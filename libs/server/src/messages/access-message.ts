@@ -1,6 +1,6 @@
 import type { Loaded, MessageBody, MessageDoc } from '@bim/domain';
 import { forbidden, Refusal, toLoaded } from '@bim/domain';
-import { UnverifiedError } from '@bim/sealing';
+import { MissingKeyError, UnverifiedError } from '@bim/sealing';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Org } from '../core/org';
 import { openMessage } from './stage-message';
@@ -22,10 +22,13 @@ export async function loadMessage(org: Org, address: MessageAddress, transaction
 	return toLoaded(address.messageId, { ...message, conversationId: address.conversationId });
 }
 
+export function refuseUnverified(error: unknown): never {
+	const isTampered = error instanceof UnverifiedError || error instanceof MissingKeyError;
+	throw isTampered ? new Refusal('conflict', 'This message could not be verified.', 'messageId') : error;
+}
+
 export async function requireBody(org: Org, message: Loaded<MessageDoc>): Promise<MessageBody> {
-	const body = await openMessage(org, message).catch((error: unknown) => {
-		throw error instanceof UnverifiedError ? new Refusal('conflict', 'This message could not be verified.', 'messageId') : error;
-	});
+	const body = await openMessage(org, message).catch(refuseUnverified);
 	if (!body) throw alreadyDeleted();
 	return body;
 }

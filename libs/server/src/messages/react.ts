@@ -4,7 +4,7 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { accessWritableConversation, preloadConversation } from '../conversations/access';
 import { firestore } from '../core/firebase';
 import type { Handler } from '../core/subject';
-import { alreadyDeleted, loadMessage, messageRef } from './access-message';
+import { alreadyDeleted, loadMessage, messageRef, refuseUnverified } from './access-message';
 import { openField, sealField } from './stage-message';
 
 export const reactToMessage: Handler<'message.react'> = async (caller, { emoji, on, ...address }) => {
@@ -16,7 +16,7 @@ export const reactToMessage: Handler<'message.react'> = async (caller, { emoji, 
 		const message = await loadMessage(org, address, transaction);
 		if (message.deletedAt) throw alreadyDeleted();
 		const sealed = message.reactions[actorId];
-		const before = sealed ? await openField<string[]>(org, message, field, sealed) : [];
+		const before = sealed ? await openField<string[]>(org, message, field, sealed).catch(refuseUnverified) : [];
 		if (before.includes(emoji) === on) return;
 
 		const after = on ? [...before, emoji] : without(before, emoji);

@@ -13,9 +13,12 @@ import { loadMessage, messageRef, requireBody } from './access-message';
 import { cancellationRef } from './cancellations';
 import { sealField, sealPreview } from './stage-message';
 
+// A room's notice bears the id of whoever caused it, but it is not theirs to change.
+const isWrittenBy = ({ actorId }: Caller, { senderId, kind }: Pick<MessageDoc, 'senderId' | 'kind'>) => senderId === actorId && kind !== 'system';
+
 async function loadOwnMessage(caller: Caller, address: MessageAddress, transaction: Transaction): Promise<Loaded<MessageDoc>> {
 	const message = await loadMessage(caller.org, address, transaction);
-	if (message.senderId !== caller.actorId) throw forbidden();
+	if (!isWrittenBy(caller, message)) throw forbidden();
 	return message;
 }
 
@@ -38,7 +41,8 @@ async function stageBody(transaction: Transaction, caller: Caller, message: Load
 	return isHeld;
 }
 
-async function erase(caller: Caller, address: MessageAddress): Promise<void> {
+export const deleteMessage: Handler<'message.delete'> = async (caller, address) => {
+	await accessWritableConversation(caller, address.conversationId);
 	const droppedMediaId = await firestore().runTransaction(async (transaction) => {
 		const message = await loadOwnMessage(caller, address, transaction);
 		if (message.deletedAt) return null;
@@ -63,18 +67,14 @@ export const editMessage: Handler<'message.edit'> = async (caller, { text, menti
 	await withdrawPushes(caller.org, address.conversationId, address.messageId);
 };
 
-export const deleteMessage: Handler<'message.delete'> = async (caller, address) => {
-	await accessWritableConversation(caller, address.conversationId);
-	await erase(caller, address);
-};
-
 /** The cancellation is written first: from then on the send cannot land, so looking once for the message is enough. */
 export const cancelMessage: Handler<'message.cancel'> = async (caller, address) => {
 	await accessConversation(caller, address.conversationId);
 	await cancellationRef(caller, address.messageId).set({ at: FieldValue.serverTimestamp() });
 	const arrived = (await messageRef(caller.org, address).get()).data();
-	if (arrived?.senderId === caller.actorId) await erase(caller, address);
+	if (arrived && isWrittenBy(caller, arrived)) await deleteMessage(caller, address);
 };
 
 editMessage.preload = preloadConversation;
 deleteMessage.preload = preloadConversation;
+cancelMessage.preload = preloadConversation;

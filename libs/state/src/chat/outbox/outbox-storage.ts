@@ -4,7 +4,7 @@ import { discardMedia } from '../../media/transfers';
 import type { AppState, AppThunk } from '../../messenger/types';
 import { perSignIn } from '../background/per-sign-in';
 import type { OutboxEntry } from './outbox.slice';
-import { entriesSet, entryRemoved, selectEntries, selectEntry } from './outbox.slice';
+import { entriesSet, entryRemoved, ownMediaIdOf, selectEntries, selectEntry } from './outbox.slice';
 
 /** Each message is stored under a name of its own, so that two browser tabs cannot overwrite each other's. */
 const PREFIX = 'outbox/';
@@ -57,16 +57,16 @@ export function checkEntry(id: string): AppThunk<Promise<OutboxEntry | undefined
 	};
 }
 
-/** A forward names the original's file, which is not this entry's to discard. */
-export function discardFileOf({ message, forwardOf }: OutboxEntry): AppThunk {
-	return (dispatch) => void (message.body?.mediaId && !forwardOf && dispatch(discardMedia(message.body.mediaId)));
+export function abandonEntry(entry: OutboxEntry): AppThunk {
+	return (dispatch) => {
+		const mediaId = ownMediaIdOf(entry);
+		dispatch(removeEntry(entry.id));
+		if (mediaId) dispatch(discardMedia(mediaId));
+	};
 }
 
 export function abandonEntriesOf(conversationId: string): AppThunk {
 	return (dispatch, getState) => {
-		for (const entry of selectEntries(getState()).filter(({ message }) => message.conversationId === conversationId)) {
-			dispatch(removeEntry(entry.id));
-			dispatch(discardFileOf(entry));
-		}
+		for (const entry of selectEntries(getState())) if (entry.message.conversationId === conversationId) dispatch(abandonEntry(entry));
 	};
 }

@@ -12,7 +12,7 @@ import { settledUpTo } from '../history/catch-up';
 import { selectHistories } from '../history/histories.slice';
 import type { History } from '../history/history';
 import { messageIn } from '../history/history';
-import { checkEntry, discardFileOf, nextPlace, removeEntry, restoreOutbox, saveEntry } from './outbox-storage';
+import { abandonEntry, checkEntry, nextPlace, removeEntry, restoreOutbox, saveEntry } from './outbox-storage';
 import type { OutboxEntry } from './outbox.slice';
 import { selectEntries, selectEntry } from './outbox.slice';
 import type { OutgoingMessage } from './send';
@@ -81,10 +81,10 @@ function takeBack(id: string): AppThunk<Promise<void>> {
 		try {
 			await call('message.cancel', { conversationId: entry.message.conversationId, messageId: id }, { timeout: ATTEMPT_TIMEOUT_MS });
 		} catch (error) {
-			if (failureOf(error).reason !== 'forbidden') throw error;
+			const { reason } = failureOf(error);
+			if (reason !== 'forbidden' && reason !== 'readOnly') throw error;
 		}
-		dispatch(removeEntry(id));
-		dispatch(discardFileOf(entry));
+		dispatch(abandonEntry(entry));
 	};
 }
 

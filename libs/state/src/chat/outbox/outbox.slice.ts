@@ -19,6 +19,9 @@ export interface OutboxEntry {
 	isCancelled: boolean;
 }
 
+/** The file that an entry uploads. A forward names the original's, which the server copies. */
+export const ownMediaIdOf = ({ message, forwardOf }: Pick<OutboxEntry, 'message' | 'forwardOf'>) => (forwardOf ? undefined : message.body?.mediaId);
+
 const adapter = createEntityAdapter<OutboxEntry>({ sortComparer: (one, other) => one.place - other.place });
 
 export const outboxSlice = createSlice({

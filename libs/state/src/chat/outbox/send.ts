@@ -7,7 +7,7 @@ import { stopTyping } from '../presence/signals';
 import { showLatestMessages } from '../view/paging';
 import { nextPlace, restoreOutbox, saveEntry } from './outbox-storage';
 import type { OutboxEntry } from './outbox.slice';
-import { selectEntry } from './outbox.slice';
+import { ownMediaIdOf, selectEntry } from './outbox.slice';
 
 export type OutgoingMessage = Omit<ActionInput<'message.send'>, 'id'>;
 
@@ -17,7 +17,7 @@ function enqueue(content: Pick<Message, 'id' | 'conversationId' | 'kind' | 'body
 		const now = serverNow(getState());
 		const times = { createdAt: now, updatedAt: now, editedAt: null, deletedAt: null };
 		const message: Message = { ...content, ...times, senderId: identity.memberId, reactions: [], isUnverified: false, status: 'sending' };
-		const needsUpload = !forwardOf && content.body?.mediaId !== undefined;
+		const needsUpload = ownMediaIdOf({ message, forwardOf }) !== undefined;
 
 		dispatch(showLatestMessages(content.conversationId));
 		await dispatch(saveEntry({ id: content.id, message, place: nextPlace(getState()), forwardOf, needsUpload, attempts: 0, isCancelled: false }));
@@ -48,7 +48,9 @@ export function retryMessage(id: string): AppThunk {
 		const entry = selectEntry(getState(), id);
 		if (entry?.message.status !== 'failed') return;
 		const message: Message = { ...entry.message, status: 'sending', failure: undefined, createdAt: serverNow(getState()) };
-		void dispatch(saveEntry({ ...entry, message, place: nextPlace(getState()), attempts: 0 }));
+		// The server may have swept the upload since. If it has not, uploading again costs one call.
+		const needsUpload = ownMediaIdOf(entry) !== undefined;
+		void dispatch(saveEntry({ ...entry, message, needsUpload, place: nextPlace(getState()), attempts: 0 }));
 	};
 }
 
