@@ -1,5 +1,6 @@
 import { nodeCipherKey } from '@bim/server';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { memoryMediaDisk } from './media-disk';
 
 function memoryStorage() {
 	const entries = new Map();
@@ -14,20 +15,6 @@ function memoryStorage() {
 		removeItem: async (name) => void entries.delete(name),
 		getAllKeys: async () => [...entries.keys()],
 		clear: async () => entries.clear()
-	};
-}
-
-function memoryMedia() {
-	const files = new Map();
-	return {
-		files,
-		read: async (name) => files.get(name),
-		write: async (name, bytes) => void files.set(name, bytes),
-		remove: async (name) => void files.delete(name),
-		names: async () => [...files.keys()],
-		open: async (name) => `memory:${name}`,
-		close: () => {},
-		wipe: async () => files.clear()
 	};
 }
 
@@ -60,7 +47,7 @@ export function nodePlatform(overrides = {}) {
 		deviceKey: { load: async () => (deviceKey ??= nodeCipherKey(randomBytes(32))), destroy: async () => void (deviceKey = undefined) },
 		settingsStorage: memoryStorage(),
 		cacheStorage: memoryStorage(),
-		media: memoryMedia(),
+		media: memoryMediaDisk(),
 		notifier: { permission: async () => 'denied', askPermission: async () => 'denied', show: async () => {}, dismissAll: async () => {} },
 		network,
 		foreground,
