@@ -9,7 +9,7 @@ import { launchEmulators } from '../emulators/launch';
 import type { EmulatorPlan } from '../emulators/plan';
 import { environmentFor } from '../emulators/plan';
 import { requireFreePorts } from '../emulators/ports';
-import type { WebApp } from '../web/build';
+import type { WebApp } from '../web/apps';
 import { serveWeb } from '../web/serve';
 import { DataFolder } from './data-folder';
 import { mailPrinter } from './mail-printer';

@@ -5,9 +5,7 @@ import { readFile, rename, rm } from 'node:fs/promises';
 import { glob } from 'tinyglobby';
 import { inCache, inRoot, ROOT } from '../common/paths';
 import { Problem } from '../common/problem';
-
-export const WEB_APPS = ['phone', 'console'] as const;
-export type WebApp = (typeof WEB_APPS)[number];
+import type { WebApp } from './apps';
 
 export const EXPO_SETTINGS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
 

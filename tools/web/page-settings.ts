@@ -10,7 +10,7 @@ function serverOrigins(backend: BackendConfig): string[] {
 	return [...services, new URL(functionsUrl(backend)).origin];
 }
 
-export function contentSecurityPolicy(backend: BackendConfig): string {
+function contentSecurityPolicy(backend: BackendConfig): string {
 	return [
 		"default-src 'none'",
 		"script-src 'self'",
@@ -25,11 +25,15 @@ export function contentSecurityPolicy(backend: BackendConfig): string {
 	].join('; ');
 }
 
-/** Tells a built page where its server is, and forbids it to reach any other. */
+const CHARSET_AND_SETTINGS = /(<meta charset[^>]*>)(<!-- settings -->.*<!-- end of settings -->)?/is;
+
+/** Tells a built page where its server is, and forbids it to reach any other. Earlier settings are replaced. */
 export function withPageSettings(html: string, backend: BackendConfig): string {
-	const charset = /<meta charset[^>]*>/i;
-	if (!charset.test(html)) throw new Error('The page has no charset tag to put its settings after.');
-	const policy = `<meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy(backend)}" />`;
-	const server = `<meta name="${BACKEND_META}" content="${escape(JSON.stringify(backend))}" />`;
-	return html.replace(charset, (tag) => [tag, policy, server, '<meta name="referrer" content="strict-origin" />'].join('\n'));
+	if (!CHARSET_AND_SETTINGS.test(html)) throw new Error('The page has no charset tag to put its settings after.');
+	const settings = `<!-- settings -->
+		<meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy(backend)}" />
+		<meta name="${BACKEND_META}" content="${escape(JSON.stringify(backend))}" />
+		<meta name="referrer" content="strict-origin" />
+		<!-- end of settings -->`;
+	return html.replace(CHARSET_AND_SETTINGS, (_match, charset: string) => charset + settings);
 }

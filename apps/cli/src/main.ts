@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { addAuditCommands } from './commands/audit';
 import { addBackupCommands } from './commands/backup';
+import { addDoctorCommand } from './commands/doctor';
 import { addExportCommand } from './commands/export';
 import { addMemberCommands } from './commands/members';
 import { addOrgCommands } from './commands/org';
@@ -14,6 +15,7 @@ const COMMANDS = [
 	addExportCommand,
 	addBackupCommands,
 	addSecretCommands,
+	addDoctorCommand,
 	addMemberCommands
 ];
 

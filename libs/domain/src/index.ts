@@ -19,6 +19,7 @@ export * from './backend-config';
 export * from './backend-of-build';
 export * from './calendar';
 export * from './check-input';
+export * from './deployment';
 export * from './documents/audit';
 export * from './documents/conversation';
 export * from './documents/device';

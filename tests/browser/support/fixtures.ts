@@ -3,11 +3,15 @@ import { test as base, expect } from '@playwright/test';
 import { localWebBuild } from '../../../tools/web/build';
 import { serveWeb } from '../../../tools/web/serve';
 import { backend } from '../../support/backend';
+import { PASSWORD } from '../../support/mail';
 import { watchForFaults } from './page-faults';
-import { signInThroughForm } from './sign-in';
+import { signInThroughForm, submitForm } from './sign-in';
 
-export { submitSignIn } from './sign-in';
 export { expect };
+
+const withUsualPassword = (person) => ({ password: PASSWORD, ...person });
+
+export const submitSignIn = (page, person) => submitForm(page, withUsualPassword(person));
 
 interface OpenOptions extends BrowserContextOptions {
 	/** Runs before the page loads, for init scripts, routes and clocks. */
@@ -34,7 +38,7 @@ async function lendOpener(browser, faults, defaults, provide) {
 		await prepare?.(context);
 		const page = await context.newPage();
 		await page.goto('/');
-		if (person) await signInThroughForm(page, person);
+		if (person) await signInThroughForm(page, withUsualPassword(person));
 		return page;
 	});
 	await Promise.all(contexts.map((context) => context.close()));

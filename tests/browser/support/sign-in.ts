@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
-import { PASSWORD } from '../../support/mail';
 
 const passwordField = (page) => page.getByLabel('Password', { exact: true });
 
 /** Fills in and sends the sign-in form of either app, whatever comes of it. */
-export async function submitSignIn(page, { email, password = PASSWORD }) {
+export async function submitForm(page, { email, password }) {
 	await page.getByLabel('Work e-mail', { exact: true }).fill(email);
 	await page.getByRole('button', { name: 'Continue', exact: true }).click();
 	await passwordField(page).fill(password);
@@ -12,6 +11,6 @@ export async function submitSignIn(page, { email, password = PASSWORD }) {
 }
 
 export async function signInThroughForm(page, person) {
-	await submitSignIn(page, person);
+	await submitForm(page, person);
 	await expect(passwordField(page), `${person.email} gets past Sign-in`).toBeHidden({ timeout: 60_000 });
 }

@@ -4,6 +4,7 @@ import { isEmulated } from '@bim/server';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { probesOf } from '../../../apps/cli/src/doctor/probes';
 import { backend } from '../../support/backend';
 
 test('the server library is pointed at the emulators', () => {
@@ -26,4 +27,8 @@ test('the bundled functions answer, and write to the log that tests read', async
 	});
 	expect(await response.json()).toMatchObject({ error: { details: { reason: 'signedOut' } } });
 	await expect.poll(() => readFile(process.env.BIM_EMULATOR_LOG, 'utf8')).toContain('Finished "us-central1-api"');
+});
+
+test("bim doctor's probes find nothing wrong with a sound backend", async () => {
+	for (const [name, check] of probesOf(backend, ['https://chat.example.com'])) expect(await check(), name).toBeUndefined();
 });

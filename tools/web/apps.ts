@@ -1,0 +1,3 @@
+export const WEB_APPS = ['phone', 'console'] as const;
+
+export type WebApp = (typeof WEB_APPS)[number];
