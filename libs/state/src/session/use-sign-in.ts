@@ -12,6 +12,11 @@ const RESEND_AFTER_MS = 59 * SECOND_MS;
 
 type Stage = { step: 'email' | 'password' } | { step: 'organisation'; organisations: OrganisationChoice[] };
 
+export function signInFailureText(error: unknown): string {
+	const problem = signInProblemOf(error);
+	return problem ? i18n.t(`problem.${problem}`, { ns: 'signIn' }) : failureOf(error).message;
+}
+
 // Timers stop while the person is in their mail app, so what is left is read from the clock.
 function useCountdown() {
 	const [left, setLeft] = useState({ endsAt: 0, seconds: 0 });
@@ -38,10 +43,7 @@ export function useSignIn(session: Pick<Session<unknown>, 'signIn' | 'requestPas
 		if (isBusy) return;
 		setProblem(undefined);
 		setBusy(true);
-		await work().catch((error: unknown) => {
-			const known = signInProblemOf(error);
-			setProblem(known ? i18n.t(`problem.${known}`, { ns: 'signIn' }) : failureOf(error).message);
-		});
+		await work().catch((error: unknown) => setProblem(signInFailureText(error)));
 		setBusy(false);
 	}
 

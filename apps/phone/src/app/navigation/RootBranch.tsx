@@ -2,6 +2,8 @@ import { useSessionState } from '@bim/state';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
+import { AppLock } from '../components/AppLock';
+import { UseWatcher } from '../components/UseWatcher';
 import { ErrorState } from '../componentUI';
 import { useSession } from '../contexts/session';
 import { SignInScreen } from '../screens/signIn';
@@ -24,7 +26,11 @@ export function RootBranch() {
 		case 'signedIn':
 			return (
 				<Provider store={state.store}>
-					<SignedInNavigator />
+					<AppLock>
+						<UseWatcher>
+							<SignedInNavigator />
+						</UseWatcher>
+					</AppLock>
 				</Provider>
 			);
 	}

@@ -1,7 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
-import { AdminNavigator } from '../screens/admin';
-import { ChatsScreen } from '../screens/chats';
 import { ColleagueScreen } from '../screens/chats/colleague';
 import { ForwardMessageScreen } from '../screens/chats/forward';
 import { NewDirectChatScreen } from '../screens/chats/NewDirectChatScreen';
@@ -15,16 +12,12 @@ import { AddRoomMembersScreen } from '../screens/rooms/AddRoomMembers';
 import { EditRoomScreen } from '../screens/rooms/EditRoom';
 import { NewRoomScreen } from '../screens/rooms/NewRoom';
 import { RoomDetailsScreen } from '../screens/rooms/RoomDetails';
-import { SettingsScreen } from '../screens/settings/Settings';
-import type { ScreenProps, StackRoutes, TabRoutes } from './routes';
+import { DevicesScreen } from '../screens/settings/Devices';
+import { NotificationsScreen } from '../screens/settings/Notifications';
+import { ProfileScreen } from '../screens/settings/Profile';
+import type { ScreenProps, StackRoutes } from './routes';
 
-export const TAB_SCREENS: { [Name in keyof TabRoutes]?: ComponentType<BottomTabScreenProps<TabRoutes, Name>> } = {
-	Admin: AdminNavigator,
-	Chats: ChatsScreen,
-	Settings: SettingsScreen
-};
-
-export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: ComponentType<ScreenProps<Name>> } = {
+export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]: ComponentType<ScreenProps<Name>> } = {
 	// Chats
 	Conversation: ConversationScreen,
 	NewDirectChat: NewDirectChatScreen,
@@ -39,6 +32,9 @@ export const STACK_SCREENS: { [Name in Exclude<keyof StackRoutes, 'Tabs'>]?: Com
 	AddRoomMembers: AddRoomMembersScreen,
 	Photo: PhotoScreen,
 	Video: VideoScreen,
-	Location: LocationScreen
+	Location: LocationScreen,
 	// Settings
+	Profile: ProfileScreen,
+	Notifications: NotificationsScreen,
+	Devices: DevicesScreen
 };

@@ -1,0 +1,6 @@
+export interface TimeRowProps {
+	title: string;
+	/** `HH:mm` */
+	time: string;
+	onChange: (time: string) => void;
+}
