@@ -11,6 +11,9 @@ import { stageJob } from '../jobs/job';
 import { PRESENT_STATUSES } from '../members/member-documents';
 import { readOrganisation } from './read-organisation';
 
+/** Saving settings unchanged is recorded too: it is how an admin ticks them off the checklist. */
+const REVIEWED = { before: {}, after: {} };
+
 export const updateOrganisation: Handler<'org.update'> = (caller, input) =>
 	firestore().runTransaction(async (transaction) => {
 		const { org } = caller;
@@ -20,19 +23,17 @@ export const updateOrganisation: Handler<'org.update'> = (caller, input) =>
 			...(input.welcomeText?.trim() === '' && { welcomeText: null }),
 			...(input.allowedDomains && { allowedDomains: uniq(input.allowedDomains) })
 		});
-		if (!difference) return;
-		transaction.update(org.ref, difference.after);
-		stageAudit(transaction, caller, 'org.update', org.id, { name: input.name ?? organisation.name, ...difference });
+		if (difference) transaction.update(org.ref, difference.after);
+		stageAudit(transaction, caller, 'org.update', org.id, { name: input.name ?? organisation.name, ...(difference ?? REVIEWED) });
 	});
 
 export const updatePolicies: Handler<'policy.update'> = async (caller, input) => {
 	const { org } = caller;
 	const changesLimit = await firestore().runTransaction(async (transaction) => {
 		const { name, policies } = await readOrganisation(org, transaction);
-		// Saving the policies unchanged is recorded too: it is how an admin says that they have reviewed them.
 		const difference = differenceOf(policies, omit(input, ['passwordProof']));
 		transaction.update(org.ref, { policies: { ...policies, ...difference?.after } });
-		stageAudit(transaction, caller, 'policy.update', org.id, { name, before: {}, after: {}, ...difference });
+		stageAudit(transaction, caller, 'policy.update', org.id, { name, ...(difference ?? REVIEWED) });
 
 		if (difference?.after.maxSignInDays === undefined) return false;
 		stageJob(transaction, caller, signInLimitJob, { cursor: null });
