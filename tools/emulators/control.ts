@@ -5,6 +5,7 @@ import { DEMO_API_KEY, DEMO_PROJECT } from './plan';
 import type { Ports } from './ports';
 import { LOOPBACK } from './ports';
 
+const PATIENCE_MS = 90_000;
 const PROJECT_PATH = `/emulator/v1/projects/${DEMO_PROJECT}`;
 
 interface Mail {
@@ -18,7 +19,10 @@ async function ask<Answer>(port: number, method: string, route: string, body?: o
 	const response = await fetch(`http://${LOOPBACK}:${port}${route}`, {
 		method,
 		headers: { 'Content-Type': 'application/json' },
-		body: JSON.stringify(body)
+		body: JSON.stringify(body),
+		signal: AbortSignal.timeout(PATIENCE_MS)
+	}).catch(() => {
+		throw new Problem(`The emulator did not answer ${method} ${route}. Stop the emulators and start them again.`);
 	});
 	if (!response.ok) throw new Problem(`The emulator refused ${method} ${route}: ${await response.text()}`);
 	return (await response.json()) as Answer;

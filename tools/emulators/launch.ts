@@ -54,7 +54,7 @@ export async function launchEmulators(plan: EmulatorPlan, options: LaunchOptions
 	const log = await open(plan.logFile, 'w');
 	const firebase = spawn(
 		firebaseCommand(),
-		['emulators:exec', UNTIL_INPUT_ENDS, '--only', 'auth,firestore,functions', '--project', DEMO_PROJECT, ...flags],
+		['emulators:exec', UNTIL_INPUT_ENDS, '--only', 'auth,firestore,functions', '--project', DEMO_PROJECT, '--non-interactive', ...flags],
 		{
 			cwd: plan.folder,
 			env: { ...process.env, ...firebaseEnvironment(plan, temporaryFolder), ...environment },
