@@ -1,5 +1,5 @@
 import type { Sealed, StoredTime } from '@bim/domain';
-import { MINUTE_MS, Refusal } from '@bim/domain';
+import { Refusal, SECOND_MS } from '@bim/domain';
 import type { Binding, KeySet } from '@bim/sealing';
 import type { Transaction } from 'firebase-admin/firestore';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -19,7 +19,7 @@ export interface KeyringDoc {
 /** What a derived key is for. */
 export type KeyScope = `conversation:${string}` | 'avatars' | 'integrations';
 
-export const KEY_CACHE_MS = MINUTE_MS;
+export const KEY_CACHE_MS = 10 * SECOND_MS;
 
 export const keyringRef = (org: Org) => org.collection<KeyringDoc>('keys').doc('organisation');
 export const keyBinding = (org: Org, version: number | 'audit'): Binding => ['key', org.id, version];
