@@ -4,10 +4,10 @@ import { I18nextProvider } from 'react-i18next';
 import { RouterProvider } from 'react-router';
 import { router } from './app/router';
 import { session } from './app/session';
-import { applyTheme, currentTheme } from './app/theme';
+import { startTheme } from './app/theme';
 import './styles.css';
 
-applyTheme(currentTheme());
+startTheme();
 void session.start();
 
 createRoot(document.getElementById('root') as HTMLElement).render(

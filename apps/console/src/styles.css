@@ -23,7 +23,7 @@
 
 @layer base {
 	* {
-		@apply border-line;
+		@apply border-line motion-reduce:transition-none!;
 	}
 
 	body {

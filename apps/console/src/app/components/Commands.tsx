@@ -53,6 +53,7 @@ export function CommandItem({ command }: { command: AdminCommand }) {
 
 export function CommandMenu({ subject, commands }: { subject: string; commands: AdminCommand[] }) {
 	const { t } = useTranslation('admin');
+	if (commands.length === 0) return null;
 	return (
 		<Popover label={t('actionsFor', { name: subject })} face={<Icon name="dots-horizontal" size={20} />}>
 			{commands.map((command) => (

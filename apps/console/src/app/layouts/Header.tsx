@@ -1,5 +1,4 @@
 import { selectMe, useDesk } from '@bim/state';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { IconButton } from '../components/Button';
@@ -8,20 +7,13 @@ import { Icon } from '../components/Icon';
 import { Avatar, Logo } from '../components/Marks';
 import { Popover } from '../components/Popover';
 import { session } from '../session';
-import { chooseTheme, currentTheme } from '../theme';
+import { chooseTheme, useTheme } from '../theme';
 
 function ThemeSwitch() {
 	const { t } = useTranslation('admin');
-	const [theme, setTheme] = useState(currentTheme);
-	const other = theme === 'dark' ? 'light' : 'dark';
-
-	function switchTheme() {
-		setTheme(other);
-		chooseTheme(other);
-	}
-
+	const other = useTheme() === 'dark' ? 'light' : 'dark';
 	return (
-		<IconButton label={t(`console.switchTo.${other}`)} onClick={switchTheme}>
+		<IconButton label={t(`console.switchTo.${other}`)} onClick={() => chooseTheme(other)}>
 			<Icon name={other === 'dark' ? 'weather-night' : 'white-balance-sunny'} size={22} />
 		</IconButton>
 	);

@@ -4,6 +4,7 @@ import { commandOf } from '../desk/desk';
 import { t } from '../desk/words';
 import { addMemberCommand } from './add-member';
 import { editMemberCommand, emailChangeCommand, legalHoldCommand } from './edit-member';
+import { awaitsInvitation } from './member-facts';
 
 type CommandFor = (desk: Desk, member: MemberView) => AdminCommand;
 
@@ -37,14 +38,17 @@ const invite: CommandFor = (desk, { id, displayName: name, invitationSentAt }) =
 	});
 
 const ACCESS_COMMANDS: Record<MemberStatus, CommandFor[]> = {
-	invited: [invite, endAccess('suspend'), endAccess('uninvite')],
+	invited: [endAccess('suspend'), endAccess('uninvite')],
 	active: [endAccess('suspend'), endAccess('remove')],
 	suspended: [reactivate, endAccess('remove')],
 	removed: [addMemberCommand]
 };
 
-// A removed member whose address went to someone else cannot come back.
-const accessCommands = (desk: Desk, member: MemberView) => (member.email ? ACCESS_COMMANDS[member.status].map((make) => make(desk, member)) : []);
+function accessCommands(desk: Desk, member: MemberView): AdminCommand[] {
+	// A removed member whose address went to someone else cannot come back.
+	if (!member.email) return [];
+	return [...(awaitsInvitation(member) ? [invite] : []), ...ACCESS_COMMANDS[member.status]].map((make) => make(desk, member));
+}
 
 /** What can be done to a member straight from the list. */
 export function memberRowCommands(desk: Desk, member: MemberView): AdminCommand[] {

@@ -12,14 +12,20 @@ export const departmentNameOf = ({ departments }: Desk, departmentId: string | n
 
 export const lastSignInOf = (desk: Desk, { lastSignInAt }: MemberView) => (lastSignInAt ? desk.timeOf(lastSignInAt) : t('never'));
 
-/** Why an invited member has no mail to act on, if that is so. */
-export function invitationProblemOf({ status, invitationError, invitationSentAt }: MemberView): string | undefined {
-	if (status !== 'invited') return undefined;
-	return invitationError ?? (invitationSentAt ? undefined : t('invitation.notSent'));
+/** An active member can be waiting for the mail too, after a change of address. */
+export function awaitsInvitation({ status, invitationError, invitationSentAt, lastSignInAt }: MemberView): boolean {
+	if (status !== 'active') return status === 'invited';
+	return invitationError !== null || (lastSignInAt ?? 0) <= (invitationSentAt ?? 0);
+}
+
+/** Why a member who waits for an invitation has no mail to act on, if that is so. */
+export function invitationProblemOf(member: MemberView): string | undefined {
+	if (!awaitsInvitation(member)) return undefined;
+	return member.invitationError ?? (member.invitationSentAt ? undefined : t('invitation.notSent'));
 }
 
 export function memberFacts(desk: Desk, member: MemberView): Fact[] {
-	const invitedAt = member.status === 'invited' && member.invitationSentAt;
+	const invitedAt = awaitsInvitation(member) && member.invitationSentAt;
 	return [
 		{ label: t('field.email'), value: member.email || t('member.addressGivenUp') },
 		{ label: t('field.department'), value: departmentNameOf(desk, member.departmentId) },

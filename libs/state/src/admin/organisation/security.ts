@@ -50,10 +50,12 @@ export const retentionSummary = ({ organisation: { retentionDays } }: Desk) =>
 	retentionDays ? t('retention.on', { count: retentionDays }) : t('retention.off');
 
 async function setRetentionAfterPreview(desk: Desk, days: number) {
-	const { messages, media } = await desk.call('retention.preview', { days });
+	const { messages, media, held, isPartial } = await desk.call('retention.preview', { days });
+	const amounts = { messages: t('retention.messages', { count: messages }), media: t('retention.media', { count: media }) };
+	const going = t(isPartial ? 'retention.previewAtLeast' : 'retention.preview', amounts);
 	await desk.ask({
 		title: t('retention.previewTitle', { count: days }),
-		message: t('retention.preview', { messages: t('retention.messages', { count: messages }), media: t('retention.media', { count: media }) }),
+		message: held > 0 ? `${going}\n\n${t('retention.held', { count: held })}` : going,
 		answers: [{ value: 'yes', label: t('retention.confirm'), destructive: true }]
 	});
 	await desk.call('retention.set', { days });
