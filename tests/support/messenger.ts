@@ -1,5 +1,6 @@
-import { connectInMemory, disconnect } from '@bim/client';
+import { connectInMemory, disconnect, reconnect } from '@bim/client';
 import { conversationOpened, createMessengerSession, selectConversationStatus, selectMessage, selectMessageIds } from '@bim/state';
+import { onLog } from 'firebase/app';
 import { disableNetwork, getFirestore } from 'firebase/firestore';
 import { setMaxListeners } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
@@ -11,6 +12,15 @@ import { nodePlatform } from './node-platform';
 
 // Each sync listens for the end of the sign-in, which is more than Node expects of one signal.
 setMaxListeners(50);
+
+const running = new Set();
+
+// Under load the emulator now and then garbles a gRPC stream, which only Node uses, and the SDK would then wait a minute.
+onLog(({ message }) => {
+	if (!message.includes('Using maximum backoff delay')) return;
+	for (const { platform, store } of running)
+		if (platform.network.get()) store?.dispatch((_dispatch, _getState, link) => reconnect(link).catch(() => {}));
+});
 
 /** The phone app without its screens: the real session, store and syncs on a device of their own. */
 class Messenger {
@@ -70,6 +80,7 @@ class Messenger {
 	}
 
 	close() {
+		running.delete(this);
 		this.session.stop();
 		this.line.close();
 		return (this.closed ??= disconnect(this.connection));
@@ -80,6 +91,7 @@ class Messenger {
 export async function openMessenger({ email }, platformOverrides = {}) {
 	const platform = nodePlatform(platformOverrides);
 	const messenger = new Messenger(platform, await openFlakyLine(platform.network.get));
+	running.add(messenger);
 	onTestFinished(() => messenger.close());
 	await messenger.session.signIn({ email, password: PASSWORD });
 	return messenger;

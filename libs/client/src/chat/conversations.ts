@@ -1,4 +1,5 @@
 import type { ConversationDoc, Loaded } from '@bim/domain';
+import type { DocumentSnapshot } from 'firebase/firestore';
 import { doc, documentId, getDocFromServer, limit, onSnapshot, orderBy, query, startAfter, Timestamp, where } from 'firebase/firestore';
 import type { DeviceLink } from '../database';
 import { loadedFrom, orgCollection } from '../database';
@@ -35,9 +36,8 @@ export function fetchConversationPage(link: DeviceLink, count: number, after?: C
 export const fetchConversation = async (link: DeviceLink, id: string) =>
 	loadedFrom<ConversationDoc>(await getDocFromServer(conversationRef(link, id)));
 
-export const watchConversation = (link: DeviceLink, id: string, onChange: (conversation: Conversation) => void, onRefused: () => void) =>
-	keepListening(
-		(onError) =>
-			onSnapshot(conversationRef(link, id), (snapshot) => snapshot.exists() && onChange(loadedFrom<ConversationDoc>(snapshot)), onError),
-		onRefused
-	);
+export function watchConversation(link: DeviceLink, id: string, onChange: (conversation: Conversation) => void, onRefused: () => void) {
+	const report = (snapshot: DocumentSnapshot) =>
+		snapshot.exists() && !snapshot.metadata.fromCache && onChange(loadedFrom<ConversationDoc>(snapshot));
+	return keepListening((onError) => onSnapshot(conversationRef(link, id), { includeMetadataChanges: true }, report, onError), onRefused);
+}
