@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoodCheckIn } from '../../components/MoodCheckIn';
+import { RestWhileCovered } from '../../components/RestWhileCovered';
 import { EmptyState, Icon, MenuGroup, SearchBox, Text, Touchable, useOverlay } from '../../componentUI';
 import { useAppNavigation } from '../../navigation/routes';
 import { useShowChats, useShowConversation } from '../../navigation/useShowConversation';
@@ -57,21 +58,23 @@ export function ChatsHome({ openId }: { openId?: string }) {
 	return (
 		<View style={styles.fill}>
 			<SearchBox value={query} onChangeText={setQuery} placeholder={t('list.search')} style={styles.search} />
-			<ChatList
-				query={words}
-				openId={openId}
-				onPick={open}
-				onOptions={showOptions}
-				header={words ? <SearchInsideMessages query={words} /> : <MoodCheckIn />}
-				whenEmpty={
-					<EmptyState
-						icon="chat-plus-outline"
-						title={t('list.emptyTitle')}
-						description={t('list.emptyDescription')}
-						action={{ label: t('list.start'), onPress: () => navigation.navigate('NewDirectChat') }}
-					/>
-				}
-			/>
+			<RestWhileCovered>
+				<ChatList
+					query={words}
+					openId={openId}
+					onPick={open}
+					onOptions={showOptions}
+					header={words ? <SearchInsideMessages query={words} /> : <MoodCheckIn />}
+					whenEmpty={
+						<EmptyState
+							icon="chat-plus-outline"
+							title={t('list.emptyTitle')}
+							description={t('list.emptyDescription')}
+							action={{ label: t('list.start'), onPress: () => navigation.navigate('NewDirectChat') }}
+						/>
+					}
+				/>
+			</RestWhileCovered>
 			<Touchable aria-label={t('list.new')} onPress={() => openSheet(<NewChatSheet />)} style={styles.newChat}>
 				<Icon name="plus" size={28} tone="onAccent" />
 			</Touchable>

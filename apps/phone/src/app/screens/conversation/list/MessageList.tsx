@@ -16,6 +16,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Ref } from 'react';
 import { memo, useCallback, useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
+import { RestWhileCovered } from '../../../components/RestWhileCovered';
 import { JumpToLatest, JumpToUnread } from './JumpButtons';
 import { PagingEdge } from './PagingEdge';
 import { useStyles } from './styles';
@@ -95,29 +96,31 @@ export const MessageList = memo(function MessageList({ conversationId, ref }: { 
 	return (
 		<View style={styles.area}>
 			<SwipeToReply list={list}>
-				<FlashList
-					key={landing.serial}
-					ref={list}
-					testID="messages"
-					role="region"
-					aria-label={i18n.t('chat:conversation.messages')}
-					data={entries}
-					renderItem={renderEntry}
-					keyExtractor={keyOf}
-					getItemType={kindOf}
-					drawDistance={250}
-					maintainVisibleContentPosition={hasNewer ? HOLD_PLACE : FOLLOW_LATEST}
-					{...(landingIndex >= 0 && { initialScrollIndex: landingIndex, initialScrollIndexParams: ROOM_ABOVE_LANDING })}
-					ListHeaderComponent={top}
-					ListFooterComponent={hasNewer ? <PagingEdge hasMore hasFailed={newer.hasFailed} onRetry={newer.load} /> : null}
-					onStartReached={hasOlder ? older.load : undefined}
-					onStartReachedThreshold={0.75}
-					onEndReached={hasNewer ? newer.load : undefined}
-					onLoad={notePosition}
-					onScroll={notePosition}
-					keyboardShouldPersistTaps="handled"
-					keyboardDismissMode={DISMISS_KEYBOARD}
-				/>
+				<RestWhileCovered>
+					<FlashList
+						key={landing.serial}
+						ref={list}
+						testID="messages"
+						role="region"
+						aria-label={i18n.t('chat:conversation.messages')}
+						data={entries}
+						renderItem={renderEntry}
+						keyExtractor={keyOf}
+						getItemType={kindOf}
+						drawDistance={250}
+						maintainVisibleContentPosition={hasNewer ? HOLD_PLACE : FOLLOW_LATEST}
+						{...(landingIndex >= 0 && { initialScrollIndex: landingIndex, initialScrollIndexParams: ROOM_ABOVE_LANDING })}
+						ListHeaderComponent={top}
+						ListFooterComponent={hasNewer ? <PagingEdge hasMore hasFailed={newer.hasFailed} onRetry={newer.load} /> : null}
+						onStartReached={hasOlder ? older.load : undefined}
+						onStartReachedThreshold={0.75}
+						onEndReached={hasNewer ? newer.load : undefined}
+						onLoad={notePosition}
+						onScroll={notePosition}
+						keyboardShouldPersistTaps="handled"
+						keyboardDismissMode={DISMISS_KEYBOARD}
+					/>
+				</RestWhileCovered>
 			</SwipeToReply>
 			<ReadMarker conversationId={conversationId} isAtLatest={isAtLatest} />
 			{hasUnseenDivider && <JumpToUnread onPress={() => landOn(UNREAD_DIVIDER.key)} />}

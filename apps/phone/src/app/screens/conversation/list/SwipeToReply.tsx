@@ -105,7 +105,7 @@ export function SwipeToReply({ list, children }: { list: RefObject<FlashListRef<
 	}, [list, store, conversationId, canWrite, reply, shift, touchedAt]);
 
 	return (
-		<GestureDetector gesture={usePanGesture(config)} touchAction="pan-y" userSelect="auto" enableContextMenu>
+		<GestureDetector gesture={usePanGesture(config)} touchAction="pan-y" userSelect="auto">
 			<View collapsable={false} style={styles.area}>
 				{children}
 				{held && <SlidingRow {...held} shift={shift} />}

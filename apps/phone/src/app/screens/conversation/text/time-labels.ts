@@ -2,7 +2,9 @@ import { i18n } from '@bim/text';
 import { getCalendars } from 'expo-localization';
 import moment from 'moment';
 
-const CLOCK = getCalendars()[0]?.uses24hourClock ? 'HH:mm' : 'h:mm A';
+// A phone knows its owner's choice. A browser knows only the habit of its language.
+const USES_24_HOURS = getCalendars()[0]?.uses24hourClock ?? !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+const CLOCK = USES_24_HOURS ? 'HH:mm' : 'h:mm A';
 const SHORT_CLOCK = CLOCK.replace(' A', '');
 const DAYS_IN_WEEK = 7;
 
