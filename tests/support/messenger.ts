@@ -54,8 +54,8 @@ class Messenger {
 	}
 
 	async goOffline() {
-		this.platform.network.set(false);
 		await disableNetwork(getFirestore(this.connection.app));
+		this.platform.network.set(false);
 		await this.sees((state) => state.device.reachesServer).toBe(false);
 	}
 

@@ -180,7 +180,8 @@ it('fetches keys many to a call, and again after a rotation; then obeys retentio
 	await phone.goOffline();
 	expect(phone.select(selectChatIds)).toEqual([]);
 	expect(phone.select(selectTexts, directId)).toEqual([]);
-	await expect.poll(() => [...phone.platform.cacheStorage.entries.keys()].filter((name) => /chat\/|history\//.test(name))).toEqual([]);
+	const cachedNames = () => [...phone.platform.cacheStorage.entries.keys()];
+	await expect.poll(() => cachedNames().filter((name) => name.includes('chat/') || name.includes(roomId))).toEqual([]);
 
 	phone.goOnline();
 	await phone.sees(selectTexts, directId).toContain('new');

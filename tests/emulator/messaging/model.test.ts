@@ -6,6 +6,7 @@ import { CONVERSATIONS, DEVICES, World } from './world';
 /** `BIM_MODEL_MESSAGES=10000` makes this the long run. */
 const MESSAGES = Number(process.env.BIM_MODEL_MESSAGES ?? 40);
 const FIRST_SEED = Number(process.env.BIM_MODEL_SEED ?? 1);
+const STORIES_AT_ONCE = Math.min(Math.ceil(MESSAGES / 1000), 4);
 
 const device = fc.nat(DEVICES - 1);
 const conversation = fc.nat(CONVERSATIONS - 1);
@@ -13,7 +14,7 @@ const faults = fc.array(fc.constantFrom('dropRequest', 'dropRequest', 'loseReply
 const step = (weight, name, ...args) => ({ weight, arbitrary: fc.tuple(fc.constant(name), ...args) });
 
 const anyStep = fc.oneof(
-	step(12, 'send', device, conversation, fc.integer({ min: 1, max: 5 })),
+	step(12, 'send', device, conversation, fc.integer({ min: 1, max: 7 })),
 	step(3, 'read', device, conversation),
 	step(3, 'misbehave', device, faults),
 	step(2, 'goOffline', device),
@@ -46,7 +47,11 @@ it(
 			}
 		});
 		// A story depends on timing as well as on its steps, so shrinking one would mislead.
-		for (let seed = FIRST_SEED; totals.messages < MESSAGES; seed++) await fc.assert(holdsThrough, { seed, numRuns: 1, endOnFailure: true });
+		let seed = FIRST_SEED;
+		async function playStories() {
+			while (totals.messages < MESSAGES) await fc.assert(holdsThrough, { seed: seed++, numRuns: 1, endOnFailure: true });
+		}
+		await Promise.all(Array.from({ length: STORIES_AT_ONCE }, playStories));
 
 		await annotate(JSON.stringify(totals));
 		expect(Math.min(totals.faults, totals.offlineSpells, totals.restarts)).toBeGreaterThan(0);

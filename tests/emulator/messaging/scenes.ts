@@ -30,17 +30,24 @@ export async function emptyRoom(org, people, name = 'Room') {
 export async function seedMessages(org, conversationId, sender, texts, timeOf = (index, now) => now - texts.length + index) {
 	const now = Date.now();
 	const messages = texts.map((text, index) => ({ id: randomUUID(), body: { text }, at: Timestamp.fromMillis(timeOf(index, now)) }));
-	for (const part of chunk(messages, 100)) {
-		const batch = firestore().batch();
+	let conversationChange;
+	for (const part of chunk(messages, 250)) {
+		// They are created as deleted, which the trigger skips: hundreds of pushes would hold up every other test.
+		const [creation, revival] = [firestore().batch(), firestore().batch()];
 		for (const { at, ...message } of part) {
-			const backdating = {
-				create: (ref, data) => batch.create(ref, { ...data, createdAt: at, updatedAt: at }),
-				update: batch.update.bind(batch)
+			const writer = {
+				create(ref, data) {
+					creation.create(ref, { deletedAt: at });
+					revival.set(ref, { ...data, createdAt: at, updatedAt: at });
+				},
+				update: (_ref, change) => (conversationChange = change)
 			};
-			await stageMessage(backdating, org, { ...message, conversationId, senderId: sender.memberId, kind: 'text' });
+			await stageMessage(writer, org, { ...message, conversationId, senderId: sender.memberId, kind: 'text' });
 		}
-		await batch.commit();
+		await creation.commit();
+		await revival.commit();
 	}
+	await org.conversations.doc(conversationId).update(conversationChange);
 	return messages.map(({ id }) => id);
 }
 

@@ -5,7 +5,7 @@ import { selectIsForeground, selectIsOffline } from '../../account/device.slice'
 import type { AppState, AppSync, AppThunk } from '../../messenger/types';
 import { selectChatsByActivity } from '../list/chat-selectors';
 import { chatsForgotten, previewOpened } from '../list/chats.slice';
-import { restoreAllChats } from '../list/load-chats';
+import { restoreAllChats, uncacheChat } from '../list/load-chats';
 import { historyPurged, selectHistories } from './histories.slice';
 import { holdHistory, selectPurgedBefore } from './hold-history';
 
@@ -36,10 +36,12 @@ export const expirySync: AppSync = ({ services, dispatch, getState, onChange, on
 	onChange(selectPurgedBefore, (time) => void dispatch(purgeBefore(time)).catch(noop));
 
 	function dropOverdueHistory() {
-		if (!hasBeenAwayTooLong(getState()) || selectChatsByActivity(getState()).length === 0) return;
+		const chats = selectChatsByActivity(getState());
+		if (chats.length === 0 || !hasBeenAwayTooLong(getState())) return;
 		dispatch(chatsForgotten());
-		const { cache } = services;
-		void cache.names().then((names) => Promise.allSettled(names.map((name) => cache.remove(name))), noop);
+		// These queue behind any save that is under way, which clearing the storage would not.
+		for (const { id } of chats) uncacheChat(services, id);
+		services.platform.cacheStorage.clear().catch(noop);
 	}
 
 	onChange(selectIsForeground, dropOverdueHistory);

@@ -97,7 +97,7 @@ export const chatsSlice = createSlice({
 			adapter.removeOne(state, id);
 			delete state.confirmedIds[id];
 		},
-		chatsForgotten: initialState
+		chatsForgotten: ({ windowIds }) => ({ ...initialState(), windowIds: [...windowIds] })
 	},
 	selectors: {
 		selectChatsById: (state) => state.entities,

@@ -81,13 +81,17 @@ export function loadMoreChats(): AppThunk<Promise<void>> {
 	};
 }
 
+export function uncacheChat(services: Services, id: string): void {
+	cachedChats.remove(services, id);
+	cachedHistories.remove(services, id);
+}
+
 function dropChat(id: string): AppThunk {
 	return (dispatch, _getState, services) => {
 		dispatch(chatDropped(id));
 		dispatch(abandonEntriesOf(id));
 		dispatch(forgetConversationMedia(id));
-		cachedChats.remove(services, id);
-		cachedHistories.remove(services, id);
+		uncacheChat(services, id);
 	};
 }
 
