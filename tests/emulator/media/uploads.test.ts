@@ -107,7 +107,7 @@ test('a file serves one message of its own uploader, conversation and kind', asy
 	const [first, repeat] = await Promise.all([ben.call('message.send', message), ben.call('message.send', message)]);
 	expect(repeat).toEqual(first);
 	await expect(ben.call('message.send', { ...message, id: randomUUID() })).rejects.toMatchObject(refusal);
-	await expect(ben.call('media.discard', { mediaId })).rejects.toMatchObject({ reason: 'conflict' });
+	await expect(ben.call('media.discard', { mediaId })).rejects.toMatchObject({ reason: 'forbidden' });
 });
 
 test('only present participants can fetch a file, and no browser will render or keep it', async () => {

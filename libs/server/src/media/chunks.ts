@@ -5,7 +5,7 @@ import { openBytes, sealBytes, UnverifiedError } from '@bim/sealing';
 import { range } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { hasCode } from '../core/firebase';
+import { ignoring } from '../core/ignoring';
 import type { Collection, Org } from '../core/org';
 import type { KeyScope } from '../keys/keyring';
 import { keyringOf } from '../keys/keyring';
@@ -54,9 +54,7 @@ export class ChunkedFile {
 		const keyring = await keyringOf(this.org);
 		const writes = this.chunksIn(part).map(async ({ ref, heading, binding }, offset) => {
 			const sealed = await sealBytes(keyring.keysFor(heading.scope), binding, bytes.subarray(offset * CHUNK_BYTES, (offset + 1) * CHUNK_BYTES));
-			await ref.create({ ...heading, sealed }).catch((error: unknown) => {
-				if (!hasCode(error, GrpcStatus.ALREADY_EXISTS)) throw error;
-			});
+			await ref.create({ ...heading, sealed }).catch(ignoring(GrpcStatus.ALREADY_EXISTS));
 		});
 		await Promise.all(writes);
 	}

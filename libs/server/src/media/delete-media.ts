@@ -1,4 +1,4 @@
-import { forbidden, Refusal } from '@bim/domain';
+import { forbidden } from '@bim/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { firestore } from '../core/firebase';
 import type { Org, Writer } from '../core/org';
@@ -27,8 +27,7 @@ export async function deleteMedia(org: Org, mediaId: string): Promise<void> {
 export const discardUpload: Handler<'media.discard'> = async ({ org, actorId }, { mediaId }) => {
 	await firestore().runTransaction(async (transaction) => {
 		const media = mediaIn(await transaction.get(mediaRef(org, mediaId)));
-		if (media?.uploadedBy !== actorId) throw forbidden();
-		if (media.state === 'attached') throw new Refusal('conflict', 'This file is in use. Delete its message instead.', 'mediaId');
+		if (media?.uploadedBy !== actorId || media.state === 'attached') throw forbidden();
 		stageMediaDeletion(transaction, org, mediaId);
 	});
 	await purge(org, mediaId);

@@ -1,16 +1,15 @@
 import type { RoomView } from '@bim/domain';
-import { forbidden, idField, LIMITS, Refusal, searchKeyFor } from '@bim/domain';
+import { forbidden, LIMITS, Refusal, searchKeyFor } from '@bim/domain';
 import { compact, uniq } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
+import { readPage } from '../core/page';
 import type { Handler } from '../core/subject';
 import { listingsOf } from './listing';
 import { readMembers } from './read-members';
 import type { Room } from './room';
 import { roomIn } from './room';
-
-const badCursor = () => new Refusal('invalid', 'This is not a cursor of this list.', 'cursor');
 
 async function readRoom(org: Org, roomId: string): Promise<Room> {
 	const room = roomIn(await org.conversations.doc(roomId).get());
@@ -36,22 +35,12 @@ export const searchOwnRooms: Handler<'room.search'> = async ({ org, actorId }, {
 
 export const listRooms: Handler<'room.list'> = async ({ org }, { search = '', cursor }) => {
 	const key = searchKeyFor(search);
-	let query = listingsOf(org).orderBy('sortName');
-	if (key) query = query.where('searchKeys', 'array-contains', key);
-	if (cursor) {
-		const last = idField.safeParse(cursor).success ? await listingsOf(org).doc(cursor).get() : undefined;
-		if (!last?.exists) throw badCursor();
-		query = query.startAfter(last);
-	}
-	const { docs } = await query
-		.limit(LIMITS.listPage + 1)
-		.select()
-		.get();
-	if (docs.length === 0) return { items: [], next: null };
+	const matching = key ? listingsOf(org).where('searchKeys', 'array-contains', key) : listingsOf(org);
+	const { docs, next } = await readPage(matching.select('sortName'), { orderBy: 'sortName', size: LIMITS.listPage, cursor });
+	if (docs.length === 0) return { items: [], next };
 
-	const refs = docs.slice(0, LIMITS.listPage).map(({ id }) => org.conversations.doc(id));
-	const rooms = compact((await firestore().getAll(...refs)).map(roomIn));
-	return { items: rooms.map(await viewerOf(org, rooms)), next: docs.length > refs.length ? (refs.at(-1)?.id ?? null) : null };
+	const rooms = compact((await firestore().getAll(...docs.map(({ id }) => org.conversations.doc(id)))).map(roomIn));
+	return { items: rooms.map(await viewerOf(org, rooms)), next };
 };
 
 export const getRoom: Handler<'room.get'> = async ({ org }, { conversationId }) => {
@@ -62,7 +51,7 @@ export const getRoom: Handler<'room.get'> = async ({ org }, { conversationId }) 
 
 export const listRoomMembers: Handler<'room.members'> = async ({ org }, { conversationId, cursor = '0' }) => {
 	const { memberIds } = await readRoom(org, conversationId);
-	if (!/^\d+$/.test(cursor)) throw badCursor();
+	if (!/^\d+$/.test(cursor)) throw new Refusal('invalid', 'This is not a cursor of this list.', 'cursor');
 	const end = Number(cursor) + LIMITS.listPage;
 	const members = await readMembers(org, memberIds.slice(Number(cursor), end));
 	return { items: members.map(({ id, displayName, email }) => ({ id, displayName, email })), next: end < memberIds.length ? String(end) : null };

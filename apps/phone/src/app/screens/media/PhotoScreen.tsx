@@ -23,7 +23,8 @@ export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>) {
 					<Zoomable>
 						<Image
 							source={uri ?? thumbnail.uri}
-							alt={t('photo.title')}
+							accessible
+							accessibilityLabel={t('photo.title')}
 							contentFit="contain"
 							cachePolicy="memory"
 							allowDownscaling={false}

@@ -28,7 +28,7 @@ export function PhotoTile({ mediaId, width, height, onLongPress }: Props) {
 			style={[styles.tile, styles.photo, tileSize(width, height)]}
 		>
 			{uri ? (
-				<Image source={uri} alt="" cachePolicy="memory" recyclingKey={mediaId} style={StyleSheet.absoluteFill} />
+				<Image source={uri} accessibilityLabel="" cachePolicy="memory" recyclingKey={mediaId} style={StyleSheet.absoluteFill} />
 			) : (
 				<Icon name={failure ? 'image-refresh-outline' : 'image-outline'} size={32} tone="muted" />
 			)}

@@ -3,6 +3,7 @@ import { selectIsMuted, selectMyId, setChatMuted, useAppDispatch, useAppSelector
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow, SwitchRow, toast, useOverlay } from '../../../componentUI';
 import { useAppNavigation } from '../../../navigation/routes';
+import { useShowChats } from '../../../navigation/useShowConversation';
 
 function standingIn({ memberIds, ownerId }: Conversation, memberId: string) {
 	if (memberIds.length === 1) return 'last';
@@ -16,6 +17,7 @@ export function RoomMenu({ room, mayManage }: { room: Conversation; mayManage: b
 	const dispatch = useAppDispatch();
 	const call = useCall();
 	const navigation = useAppNavigation();
+	const showChats = useShowChats();
 	const { confirm } = useOverlay();
 	const myId = useAppSelector(selectMyId);
 	const isMuted = useAppSelector((state) => selectIsMuted(state, conversationId));
@@ -30,7 +32,7 @@ export function RoomMenu({ room, mayManage }: { room: Conversation; mayManage: b
 		const question = { title: t('leave.title', { name }), message: t(`leave.${standingIn(room, myId)}`), confirmLabel: t('leave.confirm') };
 		if (!(await confirm({ ...question, destructive: true }))) return;
 		await call('room.leave', { conversationId });
-		navigation.popTo('Tabs', { screen: 'Chats', params: {} });
+		showChats();
 	}
 
 	return (
