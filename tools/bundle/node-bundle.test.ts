@@ -10,7 +10,8 @@ test('every deployed function has the secret, the configured region and limits o
 	const folder = inCache('deployed-functions');
 	const manifest = path.join(folder, 'manifest.json');
 	await bundleFunctions(folder);
-	await execa('firebase-functions', [folder], {
+	await execa('firebase-functions', {
+		cwd: folder,
 		preferLocal: true,
 		env: { FUNCTIONS_MANIFEST_OUTPUT_PATH: manifest, METADATA_SERVER_DETECTION: 'none' }
 	});
