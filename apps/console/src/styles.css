@@ -26,6 +26,10 @@
 		@apply border-line motion-reduce:transition-none!;
 	}
 
+	html {
+		@apply scroll-py-20;
+	}
+
 	body {
 		@apply bg-page text-sm text-ink antialiased;
 	}

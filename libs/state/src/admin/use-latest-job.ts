@@ -2,12 +2,11 @@ import type { ActionInput, JobView } from '@bim/domain';
 import { SECOND_MS } from '@bim/domain';
 import { sumBy } from 'es-toolkit';
 import { useEffect } from 'react';
-import { actionApi } from '../core/action-api';
-import { useAnswer, useCoreDispatch } from '../core/action-hooks';
+import { useAnswer } from '../core/action-hooks';
 import type { Desk } from './desk/desk';
 import { useDesk } from './desk/desk-provider';
 import type { AdminTone, Fact, Standing } from './desk/display';
-import { useRefetchEvery } from './desk/use-refetch-every';
+import { useRefetchEvery, useReread } from './desk/freshness';
 import { figureOf, t } from './desk/words';
 
 type JobKind = ActionInput<'job.latest'>['kind'];
@@ -49,13 +48,13 @@ export function progressOf(desk: Desk, kind: JobKind, job: JobView, settled: Rec
 
 /** Follows the newest job of a kind, whoever started it. When it ends, every answer on screen is read again. */
 export function useLatestJob(kind: JobKind) {
-	const dispatch = useCoreDispatch();
+	const reread = useReread();
 	const { answer, refetch } = useAnswer('job.latest', { kind });
 	const job = answer?.job ?? undefined;
 	const isRunning = job?.state === 'running';
 	const pauseMs = job?.phase === 'waiting' ? 10 * SECOND_MS : SECOND_MS;
 	useRefetchEvery(isRunning ? pauseMs : null, refetch);
-	useEffect(() => (isRunning ? () => void dispatch(actionApi.util.invalidateTags(['answer'])) : undefined), [isRunning, dispatch]);
+	useEffect(() => (isRunning ? reread : undefined), [isRunning, reread]);
 	return job;
 }
 

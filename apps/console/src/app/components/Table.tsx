@@ -5,7 +5,7 @@ import { Button } from './Button';
 import type { Reading } from './States';
 import { Awaited } from './States';
 
-const SHOWN_FROM = { md: 'max-md:hidden', xl: 'max-xl:hidden' };
+const SHOWN_FROM = { sm: 'max-sm:hidden', md: 'max-md:hidden', xl: 'max-xl:hidden' };
 
 export interface Column<Row> {
 	title: string;
@@ -16,6 +16,8 @@ export interface Column<Row> {
 	shownFrom?: keyof typeof SHOWN_FROM;
 	/** As narrow as the control in it, with a title only for screen readers. */
 	isControl?: boolean;
+	/** Gets the most room. */
+	isMain?: boolean;
 	cell: (row: Row) => ReactNode;
 }
 
@@ -28,8 +30,8 @@ interface TableProps<Row> {
 }
 
 export function Table<Row>({ label, columns, rows, keyOf, isStale }: TableProps<Row>) {
-	const cellLook = ({ shownFrom, isControl }: Column<Row>) =>
-		clsx(isControl ? 'w-px px-1' : 'px-2 py-2.5 sm:px-4', shownFrom && SHOWN_FROM[shownFrom]);
+	const cellLook = ({ shownFrom, isControl, isMain }: Column<Row>) =>
+		clsx(isControl ? 'w-px px-1' : 'px-2 py-2.5 sm:px-4', isMain && 'md:w-2/5', shownFrom && SHOWN_FROM[shownFrom]);
 	return (
 		<table aria-label={label} aria-busy={isStale} className="w-full text-left transition-opacity aria-busy:opacity-60">
 			<thead className="bg-tint">
@@ -71,7 +73,14 @@ export function Pager({ rows, rowsBefore, turnBack, turnOn }: Turning & { rows: 
 	const { t } = useTranslation('admin');
 	// A button that is really disabled would drop the keyboard's focus while the next page loads.
 	const button = (label: string, turn?: () => void) => (
-		<Button aria-disabled={!turn} className="aria-disabled:pointer-events-none aria-disabled:opacity-50" onClick={turn}>
+		<Button
+			aria-disabled={!turn}
+			className="aria-disabled:pointer-events-none aria-disabled:opacity-50"
+			onClick={({ currentTarget }) => {
+				turn?.();
+				currentTarget.closest('section')?.scrollIntoView();
+			}}
+		>
 			{label}
 		</Button>
 	);

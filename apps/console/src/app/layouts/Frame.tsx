@@ -1,7 +1,8 @@
-import { ADMIN_SECTIONS } from '@bim/state';
+import { ADMIN_SECTIONS, useReread } from '@bim/state';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavLink, Outlet, useLocation } from 'react-router';
+import { IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Modal } from '../components/Modal';
 import { Header } from './Header';
@@ -26,7 +27,7 @@ function SectionLinks({ onFollow }: { onFollow?: () => void }) {
 }
 
 export function Frame() {
-	const { t } = useTranslation('admin');
+	const { t } = useTranslation(['admin', 'common']);
 	const { pathname } = useLocation();
 	const [isDrawerOpen, setDrawerOpen] = useState(false);
 	const closeDrawer = () => setDrawerOpen(false);
@@ -37,6 +38,12 @@ export function Frame() {
 		scrollTo(0, 0);
 		content.current?.focus({ preventScroll: true });
 	}, [pathname]);
+
+	const reread = useReread();
+	useEffect(() => {
+		addEventListener('focus', reread);
+		return () => removeEventListener('focus', reread);
+	}, [reread]);
 
 	return (
 		<>
@@ -51,6 +58,12 @@ export function Frame() {
 			</div>
 			{isDrawerOpen && (
 				<Modal label={t('console.navigation')} onClose={closeDrawer} className="h-dvh max-h-none w-72">
+					<div className="flex h-15 items-center gap-3 border-b px-2 text-[15px] font-semibold">
+						<IconButton label={t('common:close')} onClick={closeDrawer}>
+							<Icon name="close" size={24} />
+						</IconButton>
+						{t('console.name')}
+					</div>
 					<SectionLinks onFollow={closeDrawer} />
 				</Modal>
 			)}

@@ -9,6 +9,7 @@ export type AdminIcon =
 	| 'archive-outline'
 	| 'at'
 	| 'call-merge'
+	| 'check-all'
 	| 'close'
 	| 'delete-clock-outline'
 	| 'delete-outline'

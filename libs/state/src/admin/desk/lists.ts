@@ -14,6 +14,20 @@ export function useSearchText() {
 	return { text, setText, search };
 }
 
+const LARGEST_PAGE = 1000;
+
+/** Follows a list to its end. */
+export async function readWholeList<Item>(read: (paging: { size: number; cursor?: string }) => Promise<Page<Item>>): Promise<Item[]> {
+	const items: Item[] = [];
+	let cursor: string | undefined;
+	do {
+		const page = await read({ size: LARGEST_PAGE, cursor });
+		items.push(...page.items);
+		cursor = page.next ?? undefined;
+	} while (cursor);
+	return items;
+}
+
 type TableAction = 'member.list' | 'audit.list' | 'room.list' | 'room.members';
 
 /** A list seen one page at a time, so that a change costs one page's reads however far one has turned. */

@@ -47,8 +47,10 @@ export interface AdminPicker {
 	title: string;
 	/** Offered first, and searched on the device. */
 	options?: PromptOption[];
-	/** Searched on the server. `everyone` includes removed members. */
+	/** Searched on the server. `members` leaves out the suspended and the removed. */
 	among?: 'members' | 'everyone' | 'rooms';
+	/** The ids of members not to offer. */
+	without?: string[];
 	/** Lets several be picked, and labels the button that ends it. */
 	submitLabel?: string;
 }

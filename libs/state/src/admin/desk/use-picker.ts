@@ -1,3 +1,4 @@
+import type { MemberView } from '@bim/domain';
 import { foldText } from '@bim/domain';
 import { noop, xorBy } from 'es-toolkit';
 import { useState } from 'react';
@@ -6,7 +7,7 @@ import { useSearchText } from './lists';
 import type { AdminPrompt, PromptOption } from './prompts';
 import { t } from './words';
 
-export function useAdminPicker({ picker: { options = [], among, submitLabel }, answer }: AdminPrompt<'picker'>) {
+export function useAdminPicker({ picker: { options = [], among, without, submitLabel }, answer }: AdminPrompt<'picker'>) {
 	const { text, setText, search } = useSearchText();
 	const [picked, setPicked] = useState<PromptOption[]>([]);
 
@@ -15,9 +16,10 @@ export function useAdminPicker({ picker: { options = [], among, submitLabel }, a
 	const rooms = useAnswer('room.list', among === 'rooms' ? { search } : null);
 	const source = among === 'rooms' ? rooms : members;
 
+	const isOffered = ({ id, status }: MemberView) => among === 'everyone' || (status !== 'suspended' && !without?.includes(id));
 	const matches: PromptOption[] = [
 		...options.filter(({ label }) => foldText(label).includes(foldText(text.trim()))),
-		...(members.latest?.items ?? []).map(({ id, displayName, email }) => ({ value: id, label: displayName, detail: email })),
+		...(members.latest?.items ?? []).filter(isOffered).map(({ id, displayName, email }) => ({ value: id, label: displayName, detail: email })),
 		...(removed.latest?.items ?? []).map(({ id, displayName }) => ({ value: id, label: displayName, detail: t('status.removed') })),
 		...(rooms.latest?.items ?? []).filter(({ archived }) => !archived).map(({ id, name }) => ({ value: id, label: name }))
 	];

@@ -7,8 +7,8 @@ import type { Desk } from '../desk/desk';
 import { commandOf } from '../desk/desk';
 import { useDesk } from '../desk/desk-provider';
 import type { AdminTone, Standing } from '../desk/display';
+import { useRefetchEvery } from '../desk/freshness';
 import type { PromptOption } from '../desk/prompts';
-import { useRefetchEvery } from '../desk/use-refetch-every';
 
 const t = i18n.getFixedT(null, 'insights');
 

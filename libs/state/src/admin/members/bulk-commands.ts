@@ -1,6 +1,5 @@
 import type { ActionInput, MemberStatus, MemberView } from '@bim/domain';
-import { LIMITS } from '@bim/domain';
-import { chunk, keyBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { AdminCommand, Desk } from '../desk/desk';
 import { commandOf } from '../desk/desk';
 import { t } from '../desk/words';
@@ -8,27 +7,49 @@ import { departmentOptions } from './member-filter';
 
 type Bulk = Omit<ActionInput<'member.bulk'>, 'memberIds'>;
 
-async function changeAll(desk: Desk, members: MemberView[], bulk: Bulk) {
-	const byId = keyBy(members, ({ id }) => id);
+export interface BulkProgress {
+	done: number;
+	total: number;
+}
+
+interface BulkWatcher {
+	/** Called without a value when the work has stopped, for whatever reason. */
+	onProgress: (progress?: BulkProgress) => void;
+	onDone: () => void;
+}
+
+/** Well under what the server takes at once, so that each call is quick and progress shows. */
+const MEMBERS_PER_CALL = 50;
+const MOST_REFUSALS_NAMED = 20;
+
+async function changeAll(desk: Desk, members: MemberView[], bulk: Bulk, { onProgress }: BulkWatcher) {
+	const names = new Map(members.map(({ id, displayName }) => [id, displayName]));
 	const outcome = { change: bulk.change, count: 0, refusals: [] as string[] };
-	for (const memberIds of chunk(Object.keys(byId), LIMITS.bulkMembers)) {
-		const { changed, refused } = await desk.call('member.bulk', { ...bulk, memberIds });
-		outcome.count += changed;
-		outcome.refusals.push(
-			...refused.map(({ memberId, message }) => t('bulk.refusal', { name: byId[memberId]?.displayName ?? memberId, message }))
-		);
+	try {
+		for (const memberIds of chunk([...names.keys()], MEMBERS_PER_CALL)) {
+			onProgress({ done: outcome.count + outcome.refusals.length, total: members.length });
+			const { changed, refused } = await desk.call('member.bulk', { ...bulk, memberIds });
+			outcome.count += changed;
+			outcome.refusals.push(...refused.map(({ memberId, message }) => t('bulk.refusal', { name: names.get(memberId) ?? memberId, message })));
+		}
+	} finally {
+		onProgress();
 	}
 	return outcome;
 }
 
 /** What can be done to the selected members. Each command takes only those of them whose status it suits. */
-export function bulkCommands(desk: Desk, selected: MemberView[], onDone: () => void): AdminCommand[] {
+export function bulkCommands(desk: Desk, selected: MemberView[], watcher: BulkWatcher): AdminCommand[] {
 	async function report({ change, count, refusals }: Awaited<ReturnType<typeof changeAll>>) {
-		onDone();
+		watcher.onDone();
 		if (count > 0) desk.notices.success(t(`bulk.done.${change}`, { count }));
-		if (refusals.length > 0) await desk.ask({ title: t('bulk.refused', { count: refusals.length }), message: refusals.join('\n'), answers: [] });
+		if (refusals.length === 0) return;
+
+		const lines = refusals.slice(0, MOST_REFUSALS_NAMED);
+		if (refusals.length > lines.length) lines.push(t('bulk.moreRefused', { count: refusals.length - lines.length }));
+		await desk.ask({ title: t('bulk.refused', { count: refusals.length }), message: lines.join('\n'), answers: [] });
 	}
-	const apply = (members: MemberView[], change: Bulk['change']) => () => changeAll(desk, members, { change }).then(report);
+	const apply = (members: MemberView[], change: Bulk['change']) => () => changeAll(desk, members, { change }, watcher).then(report);
 
 	const move = (members: MemberView[]) =>
 		commandOf(desk, { label: t('bulk.move'), icon: 'account-arrow-right-outline' }, async () =>
@@ -38,7 +59,7 @@ export function bulkCommands(desk: Desk, selected: MemberView[], onDone: () => v
 					submitLabel: t('bulk.move'),
 					initial: { departmentId: '' },
 					fields: [{ name: 'departmentId', kind: 'choice', label: t('field.department'), options: departmentOptions(desk) }],
-					submit: ({ departmentId }) => changeAll(desk, members, { change: 'move', departmentId: departmentId || null })
+					submit: ({ departmentId }) => changeAll(desk, members, { change: 'move', departmentId: departmentId || null }, watcher)
 				})
 			)
 		);

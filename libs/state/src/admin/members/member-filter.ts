@@ -1,10 +1,15 @@
 import type { ActionInput } from '@bim/domain';
 import { ASSIGNABLE_ROLES, MEMBER_STATUSES } from '@bim/domain';
 import type { Desk } from '../desk/desk';
+import { readWholeList } from '../desk/lists';
 import type { PromptOption } from '../desk/prompts';
 import { t } from '../desk/words';
 
 export type MemberFilter = Omit<ActionInput<'member.list'>, 'cursor' | 'size'>;
+
+/** Every member that a filter matches, not only one page of them. */
+export const readMatchingMembers = (desk: Desk, filter: MemberFilter) =>
+	readWholeList((paging) => desk.call('member.list', { ...filter, ...paging }));
 
 const roleOptions = (): PromptOption[] => ASSIGNABLE_ROLES.map((role) => ({ value: role, label: t(`role.${role}`) }));
 

@@ -34,7 +34,8 @@ export function roomCommands(desk: Desk, { id: conversationId, name, description
 	});
 
 	const addMembers = commandOf(desk, { label: t('rooms.addMembers'), icon: 'account-plus-outline' }, async () => {
-		const picked = await desk.pick({ title: t('rooms.addMembers'), among: 'members', submitLabel: t('rooms.add') });
+		const { memberIds } = await desk.call('room.get', { conversationId });
+		const picked = await desk.pick({ title: t('rooms.addMembers'), among: 'members', without: memberIds, submitLabel: t('rooms.add') });
 		await desk.call('room.addMembers', { conversationId, memberIds: picked.map(({ value }) => value) });
 		return t('rooms.added', { name });
 	});

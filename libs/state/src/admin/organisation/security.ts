@@ -1,4 +1,5 @@
 import type { ActionOutput } from '@bim/domain';
+import { orderBy } from 'es-toolkit';
 import type { AdminCommand, Desk } from '../desk/desk';
 import { commandOf } from '../desk/desk';
 import type { Fact } from '../desk/display';
@@ -33,7 +34,7 @@ export function policiesForm(desk: Desk) {
 }
 
 export const keyFacts = (desk: Desk, { current, versions }: ActionOutput<'encryption.status'>): Fact[] =>
-	versions.map(({ version, createdAt }) => ({
+	orderBy(versions, ['version'], ['desc']).map(({ version, createdAt }) => ({
 		label: t(version === current ? 'encryption.current' : 'encryption.retiring'),
 		value: t('encryption.version', { version, time: desk.timeOf(createdAt) })
 	}));

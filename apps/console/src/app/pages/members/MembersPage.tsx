@@ -14,9 +14,8 @@ import { useMemberColumns } from './use-member-columns';
 import { useMemberFilter } from './use-member-filter';
 
 // It floats, so that the rows do not move under the pointer, yet comes before them for the keyboard.
-function SelectionBar({ selection: { count, commands, clear } }: { selection: MemberSelection }) {
+function SelectionBar({ selection: { label, commands, clear } }: { selection: MemberSelection }) {
 	const { t } = useTranslation('admin');
-	const label = t('bulk.selected', { count });
 	return (
 		<div
 			role="group"
@@ -39,7 +38,7 @@ export function MembersPage() {
 	const desk = useDesk();
 	const { filter, clear } = useMemberFilter();
 	const pages = useTurnedPages('member.list', filter);
-	const selection = useMemberSelection(pages.items);
+	const selection = useMemberSelection(filter, pages.items);
 	const columns = useMemberColumns(pages.items ?? [], selection);
 
 	const actions = (

@@ -51,6 +51,7 @@ export function useMemberColumns(shown: MemberView[], { isSelected, select }: Me
 		},
 		{
 			title: t('field.name'),
+			isMain: true,
 			sorted: sorting.orderOf('name', 'email'),
 			heading: (
 				<span className="flex flex-wrap gap-x-4">
@@ -61,10 +62,13 @@ export function useMemberColumns(shown: MemberView[], { isSelected, select }: Me
 			cell: (member) => (
 				<PersonLink person={member}>
 					<div className="text-xs text-warning-ink">{invitationProblemOf(member)}</div>
+					<div className="mt-1 sm:hidden">
+						<Tag {...memberStanding(member)} />
+					</div>
 				</PersonLink>
 			)
 		},
-		{ title: t('field.status'), cell: (member) => <Tag {...memberStanding(member)} /> },
+		{ title: t('field.status'), shownFrom: 'sm', cell: (member) => <Tag {...memberStanding(member)} /> },
 		{
 			title: t('field.department'),
 			shownFrom: 'md',

@@ -27,7 +27,7 @@ export function RoomsPage() {
 	const pages = useTurnedPages('room.list', { search });
 
 	const columns: Column<RoomView>[] = [
-		{ title: t('field.name'), cell: nameCell },
+		{ title: t('field.name'), isMain: true, cell: nameCell },
 		{ title: t('field.status'), cell: (room) => <Tag {...roomStanding(room)} /> },
 		{ title: t('rooms.owner'), shownFrom: 'md', cell: ({ ownerName }) => ownerName ?? t('rooms.noOwner') },
 		{ title: t('sections.members.title'), shownFrom: 'md', cell: ({ memberCount }) => figureOf(memberCount) },

@@ -1,4 +1,5 @@
-import { AdminDeskProvider } from '@bim/state';
+import { AdminDeskProvider, useReread } from '@bim/state';
+import { useFocusEffect } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SkeletonRows, toast } from '../../componentUI';
 import { AuditScreen } from './Audit';
@@ -19,6 +20,9 @@ import { SecurityScreen } from './Security';
 const Stack = createNativeStackNavigator<AdminRoutes>();
 
 export function AdminNavigator() {
+	// The tab stays mounted while the admin chats.
+	useFocusEffect(useReread());
+
 	return (
 		<AdminDeskProvider notices={toast} fallback={<SkeletonRows />}>
 			<Stack.Navigator screenOptions={{ headerShown: false }} layout={(navigator) => <PromptLayout {...navigator} />}>

@@ -20,12 +20,11 @@ import type { AdminScreenProps } from '../routes';
 import { useAdminNavigation } from '../routes';
 import { MemberChips } from './MemberChips';
 
-function SelectionHeader({ selection: { count, commands, clear } }: { selection: MemberSelection }) {
+function SelectionHeader({ selection: { label, commands, clear } }: { selection: MemberSelection }) {
 	const { t } = useTranslation('admin');
 	const offer = useCommandSheet();
-	const title = t('bulk.selected', { count });
-	const actions = <Button kind="plain" label={t('actions')} disabled={commands.length === 0} onPress={() => offer(title, commands)} />;
-	return <Header title={title} actions={actions} onBack={clear} />;
+	const actions = <Button kind="plain" label={t('actions')} disabled={commands.length === 0} onPress={() => offer(label, commands)} />;
+	return <Header title={label} actions={actions} onBack={clear} />;
 }
 
 function MemberRow({ member, selection }: { member: MemberView; selection: MemberSelection }) {
@@ -54,7 +53,7 @@ export function MembersScreen({ route }: AdminScreenProps<'members'>) {
 	const { search, ...searchBox } = useSearchText();
 	const [filter, setFilter] = useState<MemberFilter>(route.params ?? {});
 	const list = useGrowingList('member.list', { ...filter, search, direction: filter.sort === 'createdAt' ? 'desc' : 'asc' });
-	const selection = useMemberSelection(list.items);
+	const selection = useMemberSelection({ ...filter, search }, list.items);
 
 	const actions = (
 		<>
