@@ -59,7 +59,7 @@ export function inConsole(page) {
 }
 
 export function onPhone(page) {
-	const front = page.locator('body, [role=dialog]').last();
+	const front = page.locator('body, [role=dialog], [aria-modal=true]').last();
 	const moves = commonMoves(page, front);
 	const row = (name) => page.getByRole('button', { name: startingWith(name) });
 
