@@ -21,7 +21,7 @@ test('every deployed function has the secret, the configured region and limits o
 	expect(endpoints.messageCreated.eventTrigger.retry).toBe(true);
 	for (const [name, endpoint] of Object.entries(endpoints)) {
 		expect(endpoint, name).toMatchObject({
-			region: ['{{ params.BIM_REGION }}'],
+			region: '{{ params.BIM_REGION }}',
 			secretEnvironmentVariables: [{ key: 'BIM_MASTER_SECRET' }],
 			availableMemoryMb: expect.any(Number),
 			concurrency: expect.any(Number),
