@@ -7,7 +7,7 @@ import { LOOPBACK } from './ports';
 
 /**
  * The emulator queues the calls of all functions together, and forks a worker of about 150 MB for each concurrent call
- * of each. Its own limit of 50 can fill a laptop's memory; much below six, a few slow jobs would hold up the API.
+ * of each. Its own limit of 50 can fill a laptop's memory; six leave room for a trigger and an upload beside the API.
  */
 const CONCURRENT_CALLS = 6;
 
