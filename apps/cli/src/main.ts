@@ -8,16 +8,7 @@ import { addOrgCommands } from './commands/org';
 import { addSecretCommands } from './commands/secret';
 import { reportFailure } from './exit';
 
-const COMMANDS = [
-	// In the order that the help lists them.
-	addOrgCommands,
-	addAuditCommands,
-	addExportCommand,
-	addBackupCommands,
-	addSecretCommands,
-	addDoctorCommand,
-	addMemberCommands
-];
+const COMMANDS = [addOrgCommands, addMemberCommands, addAuditCommands, addExportCommand, addBackupCommands, addSecretCommands, addDoctorCommand];
 
 const program = new Command('bim')
 	.description("The operator's command. It works on the running local stack unless --project is given.")
