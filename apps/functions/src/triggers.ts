@@ -23,8 +23,10 @@ export const moodEntryCreated = onDocumentCreated(
 		data && server.moodEntryCreated(new server.Org(params.orgId), toLoaded(params.id, data.data() as MoodEntryDoc), data.createTime.toMillis())
 );
 
-export const jobCreated = onDocumentCreated({ ...COMMON_OPTIONS, document: 'orgs/{orgId}/jobs/{id}' }, ({ params }) =>
-	server.jobCreated(new server.Org(params.orgId), params.id)
-);
+export const jobCreated = onDocumentCreated({ ...COMMON_OPTIONS, document: 'orgs/{orgId}/jobs/{id}' }, ({ params }) => {
+	const turn = server.jobCreated(new server.Org(params.orgId), params.id);
+	// The emulator delivers one event at a time, so a job would hold up every push. Unlike production, it lets work outlast the answer.
+	return server.isEmulated() ? void turn.catch((error: unknown) => server.logFailure('A job', error)) : turn;
+});
 
 export const sweep = onSchedule({ ...COMMON_OPTIONS, schedule: 'every 1 minutes', timeZone: 'UTC' }, server.sweep);

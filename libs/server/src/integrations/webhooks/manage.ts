@@ -1,3 +1,4 @@
+import type { AuditAction } from '@bim/domain';
 import { Refusal } from '@bim/domain';
 import { randomBytes } from 'node:crypto';
 import { stageAudit } from '../../audit/stage-audit';
@@ -11,7 +12,7 @@ import { currentWebhook, openWebhook, sealWebhook, webhookRef } from './target';
 // The rest of an address can hold a token, which has no place in the audit log.
 const auditedPart = (target: WebhookTarget | null) => ({ url: target && new URL(target.url).origin });
 
-function changeWebhook(actor: Actor, action: string, after: WebhookTarget | null): Promise<void> {
+function changeWebhook(actor: Actor, action: AuditAction, after: WebhookTarget | null): Promise<void> {
 	const { org } = actor;
 	return firestore().runTransaction(async (transaction) => {
 		const before = await openWebhook(org, (await transaction.get(webhookRef(org))).data());
