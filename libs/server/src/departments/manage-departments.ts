@@ -1,4 +1,5 @@
-import { departmentKey, LIMITS, Refusal } from '@bim/domain';
+import type { DepartmentDoc } from '@bim/domain';
+import { departmentKey, forbidden, LIMITS, Refusal } from '@bim/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { stageAudit } from '../audit/stage-audit';
@@ -19,6 +20,12 @@ export const listDepartments: Handler<'department.list'> = async ({ org }) => {
 	return { items: await pMap(docs, viewOf, { concurrency: COUNTS_AT_ONCE }) };
 };
 
+async function accessDepartment(transaction: Transaction, org: Org, id: string): Promise<DepartmentDoc> {
+	const department = (await transaction.get(org.departments.doc(id))).data();
+	if (!department) throw forbidden();
+	return department;
+}
+
 async function requireFreeName(transaction: Transaction, org: Org, name: string, ownId?: string): Promise<void> {
 	const rival = await departmentByName(transaction, org, name);
 	if (rival && rival.id !== ownId) throw new Refusal('conflict', `There is already a department called ${rival.name}.`, 'name');
@@ -33,7 +40,7 @@ export const createDepartment: Handler<'department.create'> = (caller, { name })
 
 export const renameDepartment: Handler<'department.rename'> = (caller, { departmentId, name }) =>
 	firestore().runTransaction(async (transaction) => {
-		const department = await requireDepartment(transaction, caller.org, departmentId);
+		const department = await accessDepartment(transaction, caller.org, departmentId);
 		if (department.name === name) return;
 		await requireFreeName(transaction, caller.org, name, departmentId);
 		transaction.update(caller.org.departments.doc(departmentId), { name, nameKey: departmentKey(name) });
@@ -48,7 +55,7 @@ export async function dissolveDepartment(actor: Actor, action: 'department.merge
 
 	const moveSome = (movedBefore: number) =>
 		firestore().runTransaction(async (transaction) => {
-			const { name } = await requireDepartment(transaction, org, id);
+			const { name } = await accessDepartment(transaction, org, id);
 			const into = targetId && (await requireDepartment(transaction, org, targetId, targetField)).name;
 			const { docs } = await transaction.get(org.members.where('departmentId', '==', id).limit(MOVES_PER_WRITE));
 			for (const doc of docs) stageMemberChange(transaction, org, doc.id, doc.data(), { departmentId: targetId });
