@@ -57,7 +57,7 @@ export default defineConfig(
 	},
 	{ files: ['{tools,bench,apps/cli}/**'], rules: { 'no-console': 'off' } },
 	{
-		files: ['apps/phone/*.js', 'apps/phone/**/*.test.{ts,tsx}', 'apps/phone/src/testing/**'],
+		files: ['**/*.cjs', 'apps/phone/*.js', 'apps/phone/**/*.test.{ts,tsx}', 'apps/phone/src/testing/**'],
 		languageOptions: { globals: globals.jest },
 		rules: { '@typescript-eslint/no-require-imports': 'off' }
 	},

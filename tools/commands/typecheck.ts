@@ -1,12 +1,12 @@
 import pMap from 'p-map';
-import { glob } from 'tinyglobby';
-import { ROOT } from '../common/paths';
 import { runCommand } from '../common/problem';
 import { runInTerminal } from '../common/run';
 
+/** Between them these hold all source, and the apps check the libraries that they use without Node's types. */
+const EVERYTHING = ['.', 'apps/console', 'apps/phone'];
+
 await runCommand(async () => {
 	const named = process.argv.slice(2);
-	const projects = named.length > 0 ? named : await glob('{apps/*,libs/*,tools}/tsconfig.json', { cwd: ROOT });
-	const exitCodes = await pMap(projects, (project) => runInTerminal('tsc', ['--project', project]), { concurrency: 1 });
-	return Math.max(...exitCodes);
+	const check = (project: string) => runInTerminal('tsc', ['--project', project]);
+	return Math.max(...(await pMap(named.length > 0 ? named : EVERYTHING, check, { concurrency: 1 })));
 });

@@ -1,7 +1,8 @@
+import { DAY_MS } from '@bim/domain';
 import { execa } from 'execa';
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile, rename, rm } from 'node:fs/promises';
+import { readFile, rename, rm, stat } from 'node:fs/promises';
 import { glob } from 'tinyglobby';
 import { inCache, inRoot, ROOT } from '../common/paths';
 import { Problem } from '../common/problem';
@@ -37,11 +38,18 @@ async function hashOfSources(app: WebApp): Promise<string> {
 	return hash.digest('hex').slice(0, 16);
 }
 
+async function removeOldBuilds(app: WebApp): Promise<void> {
+	for (const folder of await glob(`${app}-*`, { cwd: inCache('web'), onlyDirectories: true, expandDirectories: false, absolute: true })) {
+		if ((await stat(folder)).mtimeMs < Date.now() - 3 * DAY_MS) await rm(folder, { recursive: true });
+	}
+}
+
 /** The folder of a local build of today's sources, which is made only if there is none yet. */
 export async function localWebBuild(app: WebApp): Promise<string> {
 	const folder = inCache('web', `${app}-${await hashOfSources(app)}`);
 	if (existsSync(folder)) return folder;
 
+	await removeOldBuilds(app);
 	const unfinished = `${folder}.${process.pid}`;
 	await buildWeb(app, 'local', unfinished);
 	await (existsSync(folder) ? rm(unfinished, { recursive: true }) : rename(unfinished, folder));
