@@ -1,11 +1,12 @@
 import { firestore } from '@bim/server';
-import { orderBy, range, sum } from 'es-toolkit';
-import { Firestore, Query, Timestamp } from 'firebase-admin/firestore';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { orderBy, range } from 'es-toolkit';
+import { Timestamp } from 'firebase-admin/firestore';
+import { beforeAll, expect, test } from 'vitest';
+import { billFor } from '../../support/billing';
 import { newEmail, newOrganisation } from '../../support/people';
 import { callHere, everyPage, expectRefusal, seedMembers } from './scene';
 
-/** Every choice of one value for each key. The index file is checked against the queries that these send. */
+/** Every choice of one value for each key. */
 const combinations = (choices) =>
 	Object.entries(choices).reduce((all, [key, values]) => all.flatMap((some) => values.map((value) => ({ ...some, [key]: value }))), [{}]);
 const idsOf = (items) => items.map(({ id }) => id);
@@ -92,11 +93,7 @@ test.each([
 test('a page costs the same reads however long the list is', async () => {
 	async function readsOf(action) {
 		const { next: cursor } = await callHere(admin, action, { size: 5, actorId: 'operator' });
-		const spies = [vi.spyOn(Query.prototype, 'get'), vi.spyOn(Firestore.prototype, 'getAll')];
-		await callHere(admin, action, { size: 5, actorId: 'operator', cursor });
-		const reads = sum(spies.flatMap((spy) => spy.mock.settledResults).map(({ value }) => value.size ?? value.length));
-		vi.restoreAllMocks();
-		return reads;
+		return (await billFor(() => callHere(admin, action, { size: 5, actorId: 'operator', cursor }))).reads;
 	}
 	// The caller's two documents and six rows, then five member records, or the organisation and one actor.
 	const expectUsualReads = async () => expect([await readsOf('member.list'), await readsOf('audit.list')]).toEqual([13, 10]);

@@ -16,7 +16,7 @@ export interface AccountDoc {
 	passwordSpent: boolean;
 }
 
-export const accounts = () => firestore().collection('accounts') as Collection<AccountDoc>;
+const accounts = () => firestore().collection('accounts') as Collection<AccountDoc>;
 export const accountRef = (email: string) => accounts().doc(createHash('sha256').update(email).digest('hex'));
 
 export function stageAddressClaim(writer: Writer, org: Org, memberId: string, email: string, account: AccountDoc | undefined): void {
