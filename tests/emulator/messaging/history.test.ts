@@ -69,6 +69,12 @@ it('pages by 50 through messages whose times tie, and shows changes to the oldes
 	await phone.sees(selectMessage, id, oldest.messageId).toMatchObject({ body: { text: 'corrected' }, editedAt: expect.any(Number), reactions });
 	await phone.sees(selectMessage, id, next.messageId).toMatchObject({ body: null, deletedAt: expect.any(Number), isUnverified: false });
 	await phone.sees(selectPinnedMessageIds, id).toEqual([oldest.messageId]);
+
+	await phone.goOffline();
+	const takenBack = phone.dispatch(reactToMessage({ ...oldest, emoji: '👍', on: false }));
+	expect(phone.select(selectMessage, id, oldest.messageId).reactions).toEqual([{ emoji: '👍', memberIds: [ben.memberId] }]);
+	await expect(takenBack).rejects.toThrow('did not answer');
+	expect(phone.select(selectMessage, id, oldest.messageId).reactions).toEqual(reactions);
 });
 
 it('keeps the last 200 messages readable offline, and catches up after short and long absences with no gap', async () => {

@@ -1,7 +1,7 @@
 import type { Loaded, MessageBody, MessageDoc } from '@bim/domain';
 import { forbidden, Refusal, toLoaded } from '@bim/domain';
 import { MissingKeyError, UnverifiedError } from '@bim/sealing';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Precondition } from 'firebase-admin/firestore';
 import type { Org } from '../core/org';
 import { openMessage } from './stage-message';
 
@@ -14,12 +14,17 @@ export const messageRef = (org: Org, { conversationId, messageId }: MessageAddre
 
 export const alreadyDeleted = () => new Refusal('conflict', 'This message has been deleted.', 'messageId');
 
+export interface LoadedMessage extends Loaded<MessageDoc> {
+	/** Fails a write when the message has changed since it was loaded. */
+	unchanged: Precondition;
+}
+
 /** A message of a conversation to which access has been checked. Its path decides where it belongs, so a moved one does not open. */
-export async function loadMessage(org: Org, address: MessageAddress, transaction?: Transaction): Promise<Loaded<MessageDoc>> {
-	const ref = messageRef(org, address);
-	const message = (await (transaction?.get(ref) ?? ref.get())).data();
+export async function loadMessage(org: Org, address: MessageAddress): Promise<LoadedMessage> {
+	const snapshot = await messageRef(org, address).get();
+	const message = snapshot.data();
 	if (!message) throw forbidden();
-	return toLoaded(address.messageId, { ...message, conversationId: address.conversationId });
+	return { ...toLoaded(snapshot.id, message), conversationId: address.conversationId, unchanged: { lastUpdateTime: snapshot.updateTime } };
 }
 
 export function refuseUnverified(error: unknown): never {

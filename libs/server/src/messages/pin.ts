@@ -11,7 +11,7 @@ export const pinMessage: Handler<'message.pin'> = async (caller, { conversationI
 	await firestore().runTransaction(async (transaction) => {
 		const { pinnedMessageIds: before } = await accessConversation(caller, conversationId, transaction);
 		if (before.includes(messageId) === pinned) return;
-		if (pinned && (await loadMessage(caller.org, { conversationId, messageId }, transaction)).deletedAt) throw alreadyDeleted();
+		if (pinned && (await loadMessage(caller.org, { conversationId, messageId })).deletedAt) throw alreadyDeleted();
 
 		const pinnedMessageIds = pinned ? [...before, messageId] : without(before, messageId);
 		if (pinnedMessageIds.length > LIMITS.pinnedMessages) {

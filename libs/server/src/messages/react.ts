@@ -5,6 +5,7 @@ import { accessWritableConversation, preloadConversation } from '../conversation
 import { firestore } from '../core/firebase';
 import type { Handler } from '../core/subject';
 import { alreadyDeleted, loadMessage, messageRef, refuseUnverified } from './access-message';
+import { retryIfOutrun } from './retry-if-outrun';
 import { openField, sealField } from './stage-message';
 
 export const reactToMessage: Handler<'message.react'> = async (caller, { emoji, on, ...address }) => {
@@ -12,8 +13,8 @@ export const reactToMessage: Handler<'message.react'> = async (caller, { emoji, 
 	const field = `reaction:${actorId}` as const;
 	await accessWritableConversation(caller, address.conversationId);
 
-	await firestore().runTransaction(async (transaction) => {
-		const message = await loadMessage(org, address, transaction);
+	await retryIfOutrun(async () => {
+		const message = await loadMessage(org, address);
 		if (message.deletedAt) throw alreadyDeleted();
 		const sealed = message.reactions[actorId];
 		const before = sealed ? await openField<string[]>(org, message, field, sealed).catch(refuseUnverified) : [];
@@ -24,8 +25,11 @@ export const reactToMessage: Handler<'message.react'> = async (caller, { emoji, 
 			throw new Refusal('invalid', `You can add at most ${LIMITS.reactionsPerMember} reactions to a message.`, 'emoji');
 		}
 		const mine = after.length > 0 ? await sealField(org, message, field, after) : FieldValue.delete();
-		transaction.update(messageRef(org, address), new FieldPath('reactions', actorId), mine, 'updatedAt', FieldValue.serverTimestamp());
-		transaction.update(org.conversations.doc(address.conversationId), { revision: FieldValue.increment(1) });
+		await firestore()
+			.batch()
+			.update(messageRef(org, address), new FieldPath('reactions', actorId), mine, 'updatedAt', FieldValue.serverTimestamp(), message.unchanged)
+			.update(org.conversations.doc(address.conversationId), { revision: FieldValue.increment(1) })
+			.commit();
 	});
 };
 

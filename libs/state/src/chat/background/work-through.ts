@@ -6,8 +6,8 @@ const LONGEST_WAIT_MS = 30 * SECOND_MS;
 
 interface Chore {
 	selectDueIds: (state: AppState) => string[];
-	/** Either takes its id off the due list or rejects. */
-	work: (id: string) => Promise<unknown>;
+	/** Either takes its id off the due list or rejects. `restFor` keeps the id from being worked on again too soon. */
+	work: (id: string, restFor: (waitMs: number) => void) => Promise<unknown>;
 	atOnce?: number;
 	selectIsPaused?: (state: AppState) => boolean;
 }
@@ -26,20 +26,20 @@ export function workThrough(context: AppSyncContext, { selectDueIds, work, atOnc
 		}
 	}
 
-	function retryLater(id: string) {
-		const failed = failures.get(id) ?? 0;
-		const retry = () => waiting.delete(id) && startDue();
-		failures.set(id, failed + 1);
-		waiting.set(id, setTimeout(retry, Math.min(SECOND_MS * 2 ** failed, LONGEST_WAIT_MS)));
+	function putOff(id: string, waitMs: number) {
+		const resume = () => waiting.delete(id) && startDue();
+		if (!services.signal.aborted) waiting.set(id, setTimeout(resume, Math.min(waitMs, LONGEST_WAIT_MS)));
 	}
 
 	async function run(id: string) {
 		running.add(id);
 		try {
-			await work(id);
+			await work(id, (waitMs) => putOff(id, waitMs));
 			failures.delete(id);
 		} catch {
-			if (!services.signal.aborted) retryLater(id);
+			const failed = failures.get(id) ?? 0;
+			failures.set(id, failed + 1);
+			putOff(id, SECOND_MS * 2 ** failed);
 		}
 		running.delete(id);
 		startDue();

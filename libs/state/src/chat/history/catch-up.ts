@@ -43,14 +43,16 @@ export function takeInChanges(conversationId: string, sealed: SealedMessage[]): 
 	};
 }
 
-export function fetchMissedChanges(conversationId: string): AppThunk<Promise<void>> {
+/** Gives the number of changes that it read. */
+export function fetchMissedChanges(conversationId: string): AppThunk<Promise<number>> {
 	return async (dispatch, getState, services) => {
 		const history = selectHistory(getState(), conversationId);
-		if (history.syncedAt) {
-			const changes = await fetchMessageChanges(services, conversationId, { since: settledUpTo(history), count: MOST_CHANGES });
-			if (changes.length < MOST_CHANGES) return dispatch(takeInChanges(conversationId, changes));
-		}
-		dispatch(newestPageReceived(conversationId, await dispatch(readPage(conversationId, 'older'))));
+		const changes = history.syncedAt
+			? await fetchMessageChanges(services, conversationId, { since: settledUpTo(history), count: MOST_CHANGES })
+			: null;
+		if (changes && changes.length < MOST_CHANGES) await dispatch(takeInChanges(conversationId, changes));
+		else dispatch(newestPageReceived(conversationId, await dispatch(readPage(conversationId, 'older'))));
+		return changes?.length ?? 0;
 	};
 }
 
@@ -67,13 +69,14 @@ export function fillHistory(conversationId: string, count: number): AppThunk<Pro
 	};
 }
 
-/** Brings a held history up to its conversation's revision. */
-export function catchUp(conversationId: string): AppThunk<Promise<void>> {
+/** Brings a held history up to its conversation's revision, and gives the number of changes that it read. */
+export function catchUp(conversationId: string): AppThunk<Promise<number>> {
 	return async (dispatch, getState) => {
 		const revision = selectConversation(getState(), conversationId)?.revision;
-		if (revision === undefined || revision === selectHistory(getState(), conversationId).revision) return;
-		await dispatch(inTurn(conversationId, () => dispatch(fetchMissedChanges(conversationId))));
+		if (revision === undefined || revision === selectHistory(getState(), conversationId).revision) return 0;
+		const changeCount = await dispatch(inTurn(conversationId, () => dispatch(fetchMissedChanges(conversationId))));
 		await dispatch(fillHistory(conversationId, LIMITS.cachedMessages));
 		dispatch(historyCaughtUp(conversationId, revision));
+		return changeCount;
 	};
 }

@@ -17,11 +17,11 @@ function listenUntil(conversationId: string, closed: Promise<unknown>): AppThunk
 		const count = LIMITS.messagePage;
 		const since = settledUpTo(selectHistory(getState(), conversationId));
 		// When everything that the listener holds is new, more may have slipped past it.
-		const apply = (changed: SealedMessage[]) =>
+		const apply = (changed: SealedMessage[]): AppThunk<Promise<unknown>> =>
 			changed.length === count ? fetchMissedChanges(conversationId) : takeInChanges(conversationId, changed);
 
 		let stop: Stop = noop;
-		let applied = Promise.resolve();
+		let applied: Promise<unknown> = Promise.resolve();
 		const failed = new Promise((_resolve, reject) => {
 			stop = watchMessageChanges(services, conversationId, { since, count }, (changed) => {
 				applied = applied.then(() => dispatch(inTurn(conversationId, () => dispatch(apply(changed)))));

@@ -1,5 +1,5 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { createSlice, original } from '@reduxjs/toolkit';
+import { createSlice, freeze, original } from '@reduxjs/toolkit';
 import { mapValues } from 'es-toolkit';
 import { chatDropped, chatsForgotten } from '../list/chats.slice';
 import type { History } from './history';
@@ -20,12 +20,12 @@ import type { Message } from './message';
 /** By conversation id, and only while a screen or a catch-up holds it. */
 type HistoriesState = Record<string, History>;
 
-/** Applies a change to the plain history, since drafting thousands of ids would cost more than the change. */
+/** Changes the plain history and freezes its top, so that Immer neither drafts nor walks thousands of ids at each arrival. */
 const changing = <Value>(change: (history: History, value: Value) => History) => ({
 	prepare: (conversationId: string, value: Value) => ({ payload: { conversationId, value } }),
 	reducer(state: HistoriesState, { payload: { conversationId, value } }: PayloadAction<{ conversationId: string; value: Value }>) {
 		const history = original(state)?.[conversationId];
-		if (history) state[conversationId] = change(history, value);
+		if (history) state[conversationId] = freeze(change(history, value));
 	}
 });
 
@@ -36,7 +36,7 @@ export const historiesSlice = createSlice({
 	initialState,
 	reducers: {
 		historyRestored(state, { payload }: PayloadAction<{ conversationId: string; history: History }>) {
-			state[payload.conversationId] = payload.history;
+			state[payload.conversationId] = freeze(payload.history);
 		},
 		historyReleased: (state, { payload: conversationId }: PayloadAction<string>) => void delete state[conversationId],
 		historyCaughtUp: changing((history, revision: number) => (history.revision === revision ? history : { ...history, revision })),

@@ -18,6 +18,9 @@ import { cachedHistories, holdHistory } from './hold-history';
 const COUNTED_UNREAD = 100;
 const CAUGHT_UP_AT_ONCE = 4;
 
+/** Each catch-up reads the latest changes again, so the busier a conversation is, the less often it is fetched. */
+const REST_PER_CHANGE_MS = 40;
+
 export function tallyOf(history: History, myId: string): Tally {
 	const cached = messagesIn(history, history.latest.ids.slice(0, LIMITS.cachedMessages));
 	const incoming = cached.filter(({ senderId }) => senderId !== myId).slice(0, COUNTED_UNREAD);
@@ -33,12 +36,16 @@ export const historySync: AppSync = (context) => {
 	const { services, dispatch, getState } = context;
 	const tally = (id: string) => dispatch(chatTallied({ id, tally: tallyOf(selectHistory(getState(), id), services.identity.memberId) }));
 
+	const catchUpAndRest = (id: string, restFor: (waitMs: number) => void) =>
+		dispatch(
+			holdHistory(id, async () => {
+				restFor((await dispatch(catchUp(id))) * REST_PER_CHANGE_MS);
+				tally(id);
+			})
+		);
+
 	cachedHistories.mirror(context, selectHistories);
 	onEachChange(context, selectHistories, (id, history) => history && tally(id));
 	whileListed(context, selectOpenChatIds, (id) => dispatch(followHistory(id)));
-	workThrough(context, {
-		selectDueIds: selectLaggingIds,
-		work: (id) => dispatch(holdHistory(id, () => dispatch(catchUp(id)).then(() => tally(id)))),
-		atOnce: CAUGHT_UP_AT_ONCE
-	});
+	workThrough(context, { selectDueIds: selectLaggingIds, work: catchUpAndRest, atOnce: CAUGHT_UP_AT_ONCE });
 };

@@ -1,7 +1,7 @@
 import type { Participant } from '@bim/client';
 import { fetchPinnedParticipants, updateMarks, watchParticipants } from '@bim/client';
 import { SECOND_MS } from '@bim/domain';
-import { delay, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { selectIsOffline } from '../../account/device.slice';
 import type { AppSync, AppThunk } from '../../messenger/types';
 import { selectSettings } from '../../personal/settings.slice';
@@ -27,7 +27,6 @@ function saveMarks(id: string): AppThunk<Promise<void>> {
 		const withReceipt = hasRead && conversation?.type === 'direct' && selectSettings(getState()).sendReceipts;
 		const before = await updateMarks(services, id, (marks) => applyMarkChanges(marks, changes), { withReceipt });
 		dispatch(marksSaved({ before, changes }));
-		if (hasRead) await delay(SAVE_EVERY_MS);
 	};
 }
 
@@ -55,5 +54,8 @@ export const marksSync: AppSync = (context) => {
 	onStop(watchParticipants(services, { onChanges, onOverflow }));
 	onChange(selectIsOffline, (isOffline) => (isOffline ? undefined : fetchPinned()));
 	workThrough(context, { selectDueIds: selectUnconfirmedIds, work: (id) => dispatch(confirmChat(id)) });
-	workThrough(context, { selectDueIds: chatIdsWhere((chat) => chat.markChanges !== null), work: (id) => dispatch(saveMarks(id)) });
+	workThrough(context, {
+		selectDueIds: chatIdsWhere((chat) => chat.markChanges !== null),
+		work: (id, restFor) => dispatch(saveMarks(id)).then(() => restFor(SAVE_EVERY_MS))
+	});
 };

@@ -37,7 +37,10 @@ export const selectMessageIds = createSelector(
 );
 
 export function selectMessage(state: AppState, conversationId: string, messageId: string): Message | undefined {
-	return messageIn(selectHistory(state, conversationId), messageId) ?? selectEntry(state, messageId)?.message;
+	const held = messageIn(selectHistory(state, conversationId), messageId);
+	const foreseen = selectView(state, conversationId)?.foreseen;
+	if (foreseen?.id === messageId && foreseen.updatedAt === held?.updatedAt) return foreseen;
+	return held ?? selectEntry(state, messageId)?.message;
 }
 
 export function selectHasOlderMessages(state: AppState, conversationId: string): boolean {

@@ -1,6 +1,7 @@
 import type { PayloadAction, Update } from '@reduxjs/toolkit';
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import { NO_IDS } from '../background/selectors';
+import type { Message } from '../history/message';
 import { chatDropped } from '../list/chats.slice';
 
 /** A conversation that is on screen. */
@@ -14,6 +15,8 @@ interface View {
 	hasFailed: boolean;
 	typingIds: string[];
 	partnerReadAt: number;
+	/** A message as it will be once the server has the member's latest reaction. */
+	foreseen?: Message;
 }
 
 const adapter = createEntityAdapter<View>();
