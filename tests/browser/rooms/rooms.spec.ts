@@ -7,7 +7,7 @@ const openDetails = (page) => page.getByRole('button', { name: /room details$/ }
 const agree = (page, label) => button(page.getByRole('dialog'), label).click();
 
 test('acceptance check 5: a room across departments gets text in real time, and its owner runs it', async ({ openPhone }) => {
-	const { admin } = await newOrganisation();
+	const { org, admin } = await newOrganisation();
 	const ben = await addColleague(admin, 'Ben Ito', { departmentName: 'Engineering' });
 	const cho = await addColleague(admin, 'Cho Park', { departmentName: 'Sales' });
 	const [bens, chos, adas] = await Promise.all([ben, cho, admin].map((person) => openPhone(person)));
@@ -37,6 +37,13 @@ test('acceptance check 5: a room across departments gets text in real time, and 
 		await chos.getByRole('switch', { name: 'Mute' }).click();
 		await expect(chos.getByRole('switch', { name: 'Mute' })).toBeChecked();
 		await expect(chos.getByRole('button', { name: /^(Rename|Add members|Archive|Remove)/ })).toHaveCount(0);
+	});
+
+	await test.step('members are told when a webhook receives the room', async () => {
+		await expect(chos.getByText(/webhook/)).toBeHidden();
+		await org.ref.update({ webhookActive: true });
+		await expect(chos.getByText(/webhook/)).toBeVisible();
+		await org.ref.update({ webhookActive: false });
 	});
 
 	await test.step("a removed member's app drops the room, and it returns renamed with its history", async () => {

@@ -1,6 +1,6 @@
 import { blobAsMediaFile } from '@bim/client';
 import { LIMITS } from '@bim/domain';
-import { cancelMessage, keepMedia, retryMessage, selectMessage, selectTransferProgress, sendMessage } from '@bim/state';
+import { cancelMessage, keepMedia, retryMessage, selectConversation, selectMessage, selectUploadProgress, sendMessage } from '@bim/state';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { openMedia } from '../../../libs/state/src/media/opening';
 import { downloadFile, samplePhoto, sampleVideo, sampleVoice, sendFile } from '../../support/media';
@@ -53,7 +53,7 @@ test('a stalled upload holds up no text, and resumes after the app is killed', a
 	const { id, mediaId } = await queue(phone, video);
 	const neverQueuedId = await keep(phone, sampleVoice());
 
-	await phone.sees(selectTransferProgress, mediaId).toBe(0.5);
+	await phone.sees(selectUploadProgress, mediaId).toBe(0.5);
 	const textId = await phone.dispatch(sendMessage({ conversationId, kind: 'text', text: 'Video follows' }));
 	await phone.sees(selectStatus, textId).toBe('sent');
 	expect(phone.select(selectStatus, id)).toBe('sending');
@@ -70,7 +70,7 @@ test('a cancelled upload leaves nothing on the device or the server', async () =
 	const phone = await openRoom();
 	watchMediaRequests(stallSecondPart);
 	const { id, mediaId } = await queue(phone, sampleVideo(LIMITS.mediaPartBytes + 1));
-	await phone.sees(selectTransferProgress, mediaId).toBe(0.5);
+	await phone.sees(selectUploadProgress, mediaId).toBe(0.5);
 
 	phone.dispatch(cancelMessage(id));
 	await expect.poll(async () => [phone.platform.media.sealed.size, await isStored(org, mediaId)]).toEqual([0, false]);
@@ -106,5 +106,6 @@ test('a download is fetched once, and goes with its message, its room or the sig
 	await admin.call('message.delete', { conversationId, messageId: first.id });
 	await expect.poll(() => heldBy(phone)).toEqual({ open: 1, hasSealed: true });
 	await admin.call('room.removeMember', { conversationId, memberId: ben.memberId });
+	await phone.sees(selectConversation, conversationId).toBeUndefined();
 	await expect.poll(() => heldBy(phone)).toEqual({ open: 0, hasSealed: false });
 });

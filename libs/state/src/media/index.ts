@@ -1,4 +1,4 @@
-export { selectIsVoicePlaying, selectTransferProgress, voicePlayed, voiceStopped } from './media.slice';
+export { selectIsVoicePlaying, selectUploadProgress, voicePlayed, voiceStopped } from './media.slice';
 export type { MediaPlatform } from './platform';
 export { changeAvatar, keepMedia } from './transfers';
 export * from './use-media';

@@ -9,7 +9,7 @@ export type CachedFile = Omit<MediaInfo, 'mime'>;
 interface MediaState {
 	/** The files that the server has too, in the order in which they came. Those that await upload are in the outbox instead. */
 	cached: Record<string, CachedFile>;
-	/** How far each running upload or download has come, from 0 to 1. */
+	/** How far each running upload has come, from 0 to 1. */
 	progress: Record<string, number>;
 	/** The addresses of the files that are open. */
 	uris: Record<string, string>;
@@ -23,9 +23,8 @@ const mediaSlice = createSlice({
 	name: 'media',
 	initialState,
 	reducers: {
-		transferAdvanced: (state, { payload }: PayloadAction<{ id: string; fraction: number }>) =>
-			void (state.progress[payload.id] = payload.fraction),
-		transferEnded: (state, { payload: id }: PayloadAction<string>) => void delete state.progress[id],
+		uploadAdvanced: (state, { payload }: PayloadAction<{ id: string; fraction: number }>) => void (state.progress[payload.id] = payload.fraction),
+		uploadEnded: (state, { payload: id }: PayloadAction<string>) => void delete state.progress[id],
 		fileCached: (state, { payload: { id, ...file } }: PayloadAction<CachedFile & { id: string }>) => void (state.cached[id] = file),
 		fileOpened: (state, { payload }: PayloadAction<{ id: string; uri: string }>) => void (state.uris[payload.id] = payload.uri),
 		fileClosed: (state, { payload: id }: PayloadAction<string>) => void delete state.uris[id],
@@ -43,11 +42,11 @@ const mediaSlice = createSlice({
 	selectors: {
 		selectIsVoicePlaying: (state, id: string) => state.playingId === id,
 		selectCachedFiles: (state) => state.cached,
-		selectTransferProgress: (state, id: string | undefined) => (id ? state.progress[id] : undefined),
+		selectUploadProgress: (state, id: string) => state.progress[id],
 		selectFileUri: (state, id: string | undefined) => (id ? state.uris[id] : undefined)
 	}
 });
 
 export const mediaReducers = (keep: Keep) => ({ media: keep(mediaSlice, 'cache', ['progress', 'uris', 'playingId']) });
-export const { transferAdvanced, transferEnded, fileCached, fileOpened, fileClosed, filesRemoved, voicePlayed, voiceStopped } = mediaSlice.actions;
-export const { selectCachedFiles, selectTransferProgress, selectFileUri, selectIsVoicePlaying } = mediaSlice.selectors;
+export const { uploadAdvanced, uploadEnded, fileCached, fileOpened, fileClosed, filesRemoved, voicePlayed, voiceStopped } = mediaSlice.actions;
+export const { selectCachedFiles, selectUploadProgress, selectFileUri, selectIsVoicePlaying } = mediaSlice.selectors;

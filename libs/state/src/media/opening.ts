@@ -1,7 +1,8 @@
+import type { Transfer } from '@bim/client';
 import { downloadId } from '@bim/client';
 import type { MediaInfo, Rendition } from '@bim/domain';
 import type { AppThunk } from '../messenger/types';
-import { fileCached, fileClosed, fileOpened, transferAdvanced, transferEnded } from './media.slice';
+import { fileCached, fileClosed, fileOpened } from './media.slice';
 import { mediaStoresOf } from './stores';
 
 const downloaded = (id: string, { sizeBytes, conversationId, createdAt }: MediaInfo) => fileCached({ id, sizeBytes, conversationId, createdAt });
@@ -30,19 +31,11 @@ export function openMedia(mediaId: string, rendition: Rendition): AppThunk<Promi
 	};
 }
 
-/** Opens a video or a recording for one player, which shows the download's progress and ends it through `signal`. */
-export function openLargeMedia(id: string, signal: AbortSignal): AppThunk<Promise<void>> {
+/** Opens a video or a recording for one player, which follows the download and can end it. */
+export function openLargeMedia(id: string, transfer: Required<Transfer>): AppThunk<Promise<void>> {
 	return async (dispatch, _getState, services) => {
-		try {
-			const uri = await mediaStoresOf(services).server.url(id, {
-				signal,
-				onProgress: (fraction) => dispatch(transferAdvanced({ id, fraction })),
-				onDownloaded: (info) => dispatch(downloaded(id, info))
-			});
-			if (!signal.aborted) dispatch(fileOpened({ id, uri }));
-		} finally {
-			dispatch(transferEnded(id));
-		}
+		const uri = await mediaStoresOf(services).server.url(id, { ...transfer, onDownloaded: (info) => dispatch(downloaded(id, info)) });
+		if (!transfer.signal.aborted) dispatch(fileOpened({ id, uri }));
 	};
 }
 

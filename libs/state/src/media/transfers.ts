@@ -3,7 +3,7 @@ import { downloadId } from '@bim/client';
 import type { MediaKind } from '@bim/domain';
 import { checkFile } from '@bim/domain';
 import type { AppThunk } from '../messenger/types';
-import { fileCached, filesRemoved, selectCachedFiles, transferAdvanced, transferEnded } from './media.slice';
+import { fileCached, filesRemoved, selectCachedFiles, uploadAdvanced, uploadEnded } from './media.slice';
 import { mediaStoresOf } from './stores';
 
 /** Keeps a picked or recorded file on the device until it has been sent, and gives the id that it will have on the server too. */
@@ -21,14 +21,14 @@ export function uploadMedia(
 ): AppThunk<Promise<void>> {
 	return async (dispatch, _getState, services) => {
 		const { device, server } = mediaStoresOf(services);
-		const onProgress = (fraction: number) => void dispatch(transferAdvanced({ id, fraction }));
+		const onProgress = (fraction: number) => void dispatch(uploadAdvanced({ id, fraction }));
 		try {
 			onProgress(0);
 			const file = await device.file(id);
 			await server.upload(file, file.mime, { id, purpose: { kind, conversationId }, signal, onProgress });
 			dispatch(fileCached({ id, sizeBytes: file.size, conversationId, createdAt: Date.now() }));
 		} finally {
-			dispatch(transferEnded(id));
+			dispatch(uploadEnded(id));
 		}
 	};
 }

@@ -20,6 +20,7 @@ export function useMedia(mediaId: string | null | undefined, { rendition = 'full
 	const id = mediaId ? downloadId(mediaId, rendition) : undefined;
 	const uri = useAppSelector((state) => selectFileUri(state, id));
 	const isStranded = useAppSelector((state) => Boolean(id) && !uri && selectIsOffline(state));
+	const [progress, setProgress] = useState(0);
 	const [retries, setRetries] = useState(0);
 	const [failed, setFailed] = useState<{ attempt: string; failure: Failure }>();
 	const attempt = `${id}/${retries}/${isStranded}`;
@@ -27,7 +28,8 @@ export function useMedia(mediaId: string | null | undefined, { rendition = 'full
 	useEffect(() => {
 		if (!mediaId || uri) return;
 		const interest = new AbortController();
-		dispatch(isLarge ? openLargeMedia(mediaId, interest.signal) : openMedia(mediaId, rendition)).catch((error: unknown) => {
+		const open = isLarge ? openLargeMedia(mediaId, { signal: interest.signal, onProgress: setProgress }) : openMedia(mediaId, rendition);
+		dispatch(open).catch((error: unknown) => {
 			if (!interest.signal.aborted) setFailed({ attempt, failure: failureOf(error) });
 		});
 		return () => interest.abort();
@@ -35,7 +37,7 @@ export function useMedia(mediaId: string | null | undefined, { rendition = 'full
 
 	useEffect(() => (mediaId && isLarge ? () => dispatch(closeMedia(mediaId)) : undefined), [dispatch, mediaId, isLarge]);
 
-	return { uri, failure: !uri && failed?.attempt === attempt ? failed.failure : undefined, retry: () => setRetries(retries + 1) };
+	return { uri, progress, failure: !uri && failed?.attempt === attempt ? failed.failure : undefined, retry: () => setRetries(retries + 1) };
 }
 
 export const useMediaUri = (mediaId: string | null | undefined) => useMedia(mediaId).uri;

@@ -1,4 +1,4 @@
-import { selectTransferProgress, useAppDispatch, useAppSelector, useMedia, voicePlayed } from '@bim/state';
+import { useAppDispatch, useMedia, voicePlayed } from '@bim/state';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
@@ -27,26 +27,25 @@ function Player({ uri }: { uri: string }) {
 	return <EmptyState icon="video-off-outline" title={t('video.unplayable')} description={t('video.unplayableHint')} action={action} />;
 }
 
-function Download({ mediaId }: { mediaId: string }) {
+function Download({ progress }: { progress: number }) {
 	const { t } = useTranslation('media');
-	const fraction = useAppSelector((state) => selectTransferProgress(state, mediaId));
 	return (
 		<>
 			<Text tone="muted">{t('video.downloading')}</Text>
-			<ProgressBar label={t('video.downloading')} fraction={fraction ?? 0} />
+			<ProgressBar label={t('video.downloading')} fraction={progress} />
 		</>
 	);
 }
 
 export function VideoScreen({ route: { params } }: ScreenProps<'Video'>) {
 	const { t } = useTranslation('media');
-	const { uri, failure, retry } = useMedia(params.mediaId, { isLarge: true });
+	const { uri, progress, failure, retry } = useMedia(params.mediaId, { isLarge: true });
 	return (
 		<Screen backdrop title={t('video.title')}>
 			{failure ? (
 				<ErrorState message={failure.message} onRetry={retry} />
 			) : (
-				<View style={styles.stage}>{uri ? <Player key={uri} uri={uri} /> : <Download mediaId={params.mediaId} />}</View>
+				<View style={styles.stage}>{uri ? <Player key={uri} uri={uri} /> : <Download progress={progress} />}</View>
 			)}
 		</Screen>
 	);

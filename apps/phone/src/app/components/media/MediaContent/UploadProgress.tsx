@@ -1,4 +1,4 @@
-import { cancelMessage, selectTransferProgress, useAppDispatch, useAppSelector } from '@bim/state';
+import { cancelMessage, selectUploadProgress, useAppDispatch, useAppSelector } from '@bim/state';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Text } from '../../../componentUI';
@@ -9,7 +9,7 @@ export function UploadProgress({ messageId, mediaId }: { messageId: string; medi
 	const { t } = useTranslation('media');
 	const styles = useStyles();
 	const dispatch = useAppDispatch();
-	const fraction = useAppSelector((state) => selectTransferProgress(state, mediaId));
+	const fraction = useAppSelector((state) => selectUploadProgress(state, mediaId));
 	if (fraction === undefined) return null;
 
 	return (

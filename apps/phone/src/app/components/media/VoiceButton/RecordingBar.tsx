@@ -9,6 +9,7 @@ import { useStyles } from './styles';
 interface Props {
 	seconds: number;
 	isHeld: boolean;
+	isPaused: boolean;
 	onDiscard: () => void;
 }
 
@@ -20,20 +21,18 @@ function Halo() {
 	const pulsing = useAnimatedStyle(() => ({ opacity: 0.5 * (1 - spread.get()), transform: [{ scale: 1 + 0.6 * spread.get() }] }));
 	useEffect(() => spread.set(withRepeat(withTiming(1, PULSE), -1)), [spread]);
 
-	return (
-		<View style={styles.lamp}>
-			<Animated.View style={[styles.lamp, styles.halo, pulsing]} />
-			<Icon name="microphone" size={16} tone="onAccent" />
-		</View>
-	);
+	return <Animated.View style={[styles.lamp, styles.halo, pulsing]} />;
 }
 
-export function RecordingBar({ seconds, isHeld, onDiscard }: Props) {
+export function RecordingBar({ seconds, isHeld, isPaused, onDiscard }: Props) {
 	const { t } = useTranslation('media');
 	const styles = useStyles();
 	return (
 		<View style={styles.bar}>
-			<Halo />
+			<View style={styles.lamp}>
+				{!isPaused && <Halo />}
+				<Icon name={isPaused ? 'pause' : 'microphone'} size={16} tone="onAccent" />
+			</View>
 			<Text role="timer" accessibilityHint={t('voice.recording')} tone="strong" weight="600" style={styles.timer}>
 				{formatDuration(seconds)}
 			</Text>

@@ -24,7 +24,7 @@ const ICONS = { idle: 'microphone', recording: 'send', refused: 'microphone-off'
 export function VoiceButton({ conversationId }: { conversationId: string }) {
 	const { t } = useTranslation('media');
 	const dispatch = useAppDispatch();
-	const { state, seconds, start, finish, cancel } = useRecorder(useSendCapture(conversationId));
+	const { state, seconds, isPaused, start, finish, cancel } = useRecorder(useSendCapture(conversationId));
 	const [isHeld, setIsHeld] = useState(false);
 	/** The press that began the recording. */
 	const firstPress = useRef<{ at: number; x: number }>(undefined);
@@ -62,7 +62,7 @@ export function VoiceButton({ conversationId }: { conversationId: string }) {
 
 	return (
 		<>
-			{state === 'recording' && <RecordingBar seconds={seconds} isHeld={isHeld} onDiscard={cancel} />}
+			{state === 'recording' && <RecordingBar seconds={seconds} isHeld={isHeld} isPaused={isPaused} onDiscard={cancel} />}
 			{state === 'refused' && <RefusedBar onClose={cancel} />}
 			<IconButton
 				icon={isHeld ? ICONS.idle : ICONS[state]}

@@ -1,4 +1,6 @@
 import { LIMITS, SECOND_MS } from '@bim/domain';
+import { useNavigation } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
 import type { RecordingOptions } from 'expo-audio';
 import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
@@ -11,12 +13,14 @@ import type { Capture } from '../../../platform/media-picker';
 const SPEECH: RecordingOptions = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
 const TICK_MS = 100;
 
-/** Records one voice message at a time, and finishes it by itself at the limit. */
+/** Records one voice message at a time, which is never sent unasked: at the limit, or under another screen, it pauses and waits. */
 export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 	const { t } = useTranslation('media');
 	const recorder = useAudioRecorder(SPEECH);
 	const [state, setState] = useState<'idle' | 'recording' | 'refused'>('idle');
 	const [seconds, setSeconds] = useState(0);
+	const [isPaused, setIsPaused] = useState(false);
+	const navigation = useNavigation();
 	// Gestures come faster than renders, and the microphone takes a moment to open and to close.
 	const phase = useRef<'closed' | 'opening' | 'open' | 'closing'>('closed');
 
@@ -34,9 +38,9 @@ export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 		const durationSec = recordedSeconds();
 		try {
 			await recorder.stop();
-			await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
 		} finally {
 			phase.current = 'closed';
+			void setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
 		}
 		const { uri } = recorder;
 		if (!uri) return;
@@ -46,9 +50,10 @@ export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 	}
 
 	function opened(isAllowed: boolean) {
-		if (isAllowed && phase.current === 'closing') return void close(false).catch(toast.failure);
+		if (isAllowed && phase.current === 'closing') return void close(false).catch(noop);
 		phase.current = isAllowed ? 'open' : 'closed';
 		setSeconds(0);
+		setIsPaused(false);
 		setState(isAllowed ? 'recording' : 'refused');
 	}
 
@@ -65,22 +70,27 @@ export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 		setState('idle');
 		const wasOpen = phase.current === 'open';
 		if (phase.current !== 'closed') phase.current = 'closing';
-		if (wasOpen) close(isKept).catch(toast.failure);
+		// A discarded recording that cannot be deleted now goes at the next start.
+		if (wasOpen) close(isKept).catch(isKept ? toast.failure : noop);
 	}
 
 	const tick = useEffectEvent(() => {
-		setSeconds(recordedSeconds());
-		if (recordedSeconds() === LIMITS.voiceSeconds) stop(true);
+		if (phase.current !== 'open') return;
+		const recorded = recordedSeconds();
+		setSeconds(recorded);
+		if (recorded < LIMITS.voiceSeconds && navigation.isFocused()) return;
+		recorder.pause();
+		setIsPaused(true);
 	});
 	useEffect(() => {
-		if (state !== 'recording') return;
+		if (state !== 'recording' || isPaused) return;
 		const timer = setInterval(tick, TICK_MS);
 		return () => clearInterval(timer);
-	}, [state]);
+	}, [state, isPaused]);
 
 	// A layout effect, so that it comes before expo-audio releases the recorder.
 	const abandon = useEffectEvent(() => stop(false));
 	useLayoutEffect(() => () => abandon(), []);
 
-	return { state, seconds, start, finish: () => void (phase.current !== 'closed' && stop(true)), cancel: () => stop(false) };
+	return { state, seconds, isPaused, start, finish: () => void (phase.current !== 'closed' && stop(true)), cancel: () => stop(false) };
 }
