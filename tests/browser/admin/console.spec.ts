@@ -41,7 +41,10 @@ test('axe finds no serious fault on any page, in either theme, and none overflow
 		for (const colorScheme of ['dark', 'light']) {
 			await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
 			await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
-			const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+			const { violations } = await new AxeBuilder({ page })
+				.options({ resultTypes: ['violations'] })
+				.setLegacyMode()
+				.analyze();
 			const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
 			faults.push(...serious.map(({ id, nodes }) => `${place}, ${colorScheme}: ${id} at ${nodes[0].html}`));
 		}

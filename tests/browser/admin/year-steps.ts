@@ -16,6 +16,12 @@ async function sendLongAgo(org, sender, recipient) {
 	return ref;
 }
 
+/** Only a sign-in of the last few minutes is spared the question for the password. */
+async function dateSignIns(org, { memberId }, createdAt) {
+	const devices = await org.collection('devices').where('memberId', '==', memberId).get();
+	await Promise.all(devices.docs.map(({ ref }) => ref.update({ createdAt })));
+}
+
 export async function setTheScene() {
 	const { org, admin: ada } = await newOrganisation();
 	const [ben, cleo] = await Promise.all([addColleague(ada, 'Ben Ito'), addColleague(ada, 'Cleo Marsh')]);
@@ -61,7 +67,7 @@ export async function setUp(admin, { org }) {
 	});
 }
 
-export async function managePeople(admin, { org, ben, cleo }) {
+export async function managePeople(admin, { ben, cleo }) {
 	await test.step('promotes a colleague', async () => {
 		await admin.open('Members', 'Ben Ito');
 		await admin.press('Edit');
@@ -116,9 +122,7 @@ export async function keepRecords(admin, { org, ada, heldMessage, oldMessage }) 
 	});
 
 	await test.step('switches retention on, after its preview and the password', async () => {
-		const devices = await org.collection('devices').where('memberId', '==', ada.memberId).get();
-		await Promise.all(devices.docs.map(({ ref }) => ref.update({ createdAt: daysAgo(1) })));
-
+		await dateSignIns(org, ada, daysAgo(1));
 		await admin.goTo('Security');
 		await admin.press('Set a retention period');
 		await admin.type({ 'Days to keep messages and media': '90' });
@@ -140,9 +144,7 @@ export async function keepRecords(admin, { org, ada, heldMessage, oldMessage }) 
 	});
 
 	await test.step('tightens a policy and rotates the key', async () => {
-		const devices = await org.collection('devices').where('memberId', '==', ada.memberId).get();
-		await Promise.all(devices.docs.map(({ ref }) => ref.update({ createdAt: daysAgo(0) })));
-
+		await dateSignIns(org, ada, daysAgo(0));
 		await admin.page.getByRole('switch', { name: 'Hide text in pushes' }).click();
 		await admin.press('Save policies');
 		await expect.poll(async () => (await dataOf(org.ref)).policies).toMatchObject({ hidePushText: true, offlineWipeDays: 30 });

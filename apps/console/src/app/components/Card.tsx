@@ -52,7 +52,7 @@ export function Row({ title, standing, detail, children }: { title: string; stan
 					{title}
 					{standing && <Tag {...standing} />}
 				</div>
-				<div className="mt-0.5 text-secondary">{detail}</div>
+				<div className="mt-0.5 whitespace-pre-line text-secondary">{detail}</div>
 			</div>
 			{children}
 		</li>

@@ -30,7 +30,7 @@ export function PickerDialog({ prompt }: { prompt: AdminPrompt<'picker'> }) {
 									<span className="block truncate font-medium">{option.label}</span>
 									<span className="block truncate text-secondary">{option.detail}</span>
 								</span>
-								{submitLabel && (
+								{(submitLabel ?? picker.isPicked(option)) && (
 									<Icon name={picker.isPicked(option) ? 'check-circle' : 'circle-outline'} size={22} className="text-accent-ink" />
 								)}
 							</button>

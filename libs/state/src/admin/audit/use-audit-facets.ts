@@ -25,7 +25,7 @@ export function useAuditFacets(filter: AuditFilter, onChange: (change: AuditFilt
 		const any = { value: '', label: t(`filter.${name}.any`) };
 		const label = filter[name] ? (chosen ?? t('filter.chosen')) : any.label;
 		const command = commandOf(desk, { label, icon: 'history' }, async () => {
-			const [{ value }] = await desk.pick({ title, among, options: [any, ...options] });
+			const [{ value }] = await desk.pick({ title, among, current: filter[name] ?? '', options: [any, ...options] });
 			onChange({ [name]: value || undefined });
 		});
 		return { name, title, isSet: Boolean(filter[name]), command };

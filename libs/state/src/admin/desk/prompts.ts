@@ -49,6 +49,8 @@ export interface AdminPicker {
 	options?: PromptOption[];
 	/** Searched on the server. `members` leaves out the suspended and the removed. */
 	among?: 'members' | 'everyone' | 'rooms';
+	/** The value that is in force now. */
+	current?: string;
 	/** The ids of members not to offer. */
 	without?: string[];
 	/** Lets several be picked, and labels the button that ends it. */

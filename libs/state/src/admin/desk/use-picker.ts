@@ -7,7 +7,7 @@ import { useSearchText } from './lists';
 import type { AdminPrompt, PromptOption } from './prompts';
 import { t } from './words';
 
-export function useAdminPicker({ picker: { options = [], among, without, submitLabel }, answer }: AdminPrompt<'picker'>) {
+export function useAdminPicker({ picker: { options = [], among, without, current, submitLabel }, answer }: AdminPrompt<'picker'>) {
 	const { text, setText, search } = useSearchText();
 	const [picked, setPicked] = useState<PromptOption[]>([]);
 
@@ -33,7 +33,7 @@ export function useAdminPicker({ picker: { options = [], among, without, submitL
 		failure: source.failure,
 		refetch: among ? source.refetch : noop,
 		pickedCount: picked.length,
-		isPicked: (option: PromptOption) => picked.some(({ value }) => value === option.value),
+		isPicked: (option: PromptOption) => option.value === current || picked.some(({ value }) => value === option.value),
 		choose: (option: PromptOption) => (submitLabel ? setPicked(xorBy(picked, [option], ({ value }) => value)) : answer([option])),
 		submit: () => answer(picked)
 	};

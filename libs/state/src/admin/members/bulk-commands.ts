@@ -63,7 +63,10 @@ export function bulkCommands(desk: Desk, selected: MemberView[], watcher: BulkWa
 				})
 			)
 		);
-	const invite = (members: MemberView[]) => commandOf(desk, { label: t('bulk.invite'), icon: 'email-fast-outline' }, apply(members, 'invite'));
+	const invite = (members: MemberView[]) => {
+		const warning = { title: t('bulk.inviteTitle', { count: members.length }), message: t('bulk.inviteMessage') };
+		return commandOf(desk, { label: t('bulk.invite'), icon: 'email-fast-outline', warning }, apply(members, 'invite'));
+	};
 	const reactivate = (members: MemberView[]) =>
 		commandOf(desk, { label: t('reactivate.label'), icon: 'account-check-outline' }, apply(members, 'reactivate'));
 	const suspend = (members: MemberView[]) => {

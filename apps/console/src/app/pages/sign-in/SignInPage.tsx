@@ -34,6 +34,8 @@ function PasswordStep({ flow }: StepProps) {
 	const seconds = flow.resendInSeconds;
 	return (
 		<>
+			{/* Tells a password manager whose password this is. */}
+			<input hidden readOnly autoComplete="username" value={flow.form.getValues('email')} />
 			<Credential flow={flow} name="password" type="password" autoComplete="current-password" />
 			{flow.resetSent && <Notice tone="good">{t('resetSent', { email: flow.form.getValues('email') })}</Notice>}
 			<div className="flex flex-col">

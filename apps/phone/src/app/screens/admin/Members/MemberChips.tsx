@@ -24,7 +24,9 @@ export function MemberChips({ filter, onChange }: { filter: MemberFilter; onChan
 					selected={Boolean(filter[name])}
 					icon="chevron-down"
 					onPress={() =>
-						void desk.pick({ title: label, options }).then(([{ value }]) => onChange({ ...filter, [name]: value || undefined }), noop)
+						void desk
+							.pick({ title: label, options, current: filter[name] ?? '' })
+							.then(([{ value }]) => onChange({ ...filter, [name]: value || undefined }), noop)
 					}
 				/>
 			))}

@@ -57,7 +57,7 @@ export function MembersScreen({ route }: AdminScreenProps<'members'>) {
 
 	const actions = (
 		<>
-			<IconButton icon="checkbox-multiple-marked-circle-outline" label={t('bulk.start')} onPress={() => selection.select([], true)} />
+			<IconButton kind="filled" icon="format-list-checks" label={t('bulk.start')} onPress={() => selection.select([], true)} />
 			<CommandIcon command={addMemberCommand(desk)} />
 		</>
 	);

@@ -17,7 +17,7 @@ export const CommandRows = ({ commands }: { commands: AdminCommand[] }) =>
 /** A screen's main command, for its header. */
 export function CommandIcon({ command }: { command: AdminCommand }) {
 	const { start } = useCommandRun(command);
-	return <IconButton kind="accent" icon={command.icon} label={command.label} onPress={start} />;
+	return <IconButton kind="filled" tone="accentText" icon={command.icon} label={command.label} onPress={start} />;
 }
 
 /** A command at the end of the row of its `subject`. */

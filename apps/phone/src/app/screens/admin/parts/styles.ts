@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { themedStyles } from '../../../theme';
 
 export const useStyles = themedStyles((palette) => ({
-	row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+	row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 	words: { flex: 1, gap: 2 },
 	search: { marginHorizontal: space.gutter, marginTop: space.sm },
 	chipBar: { flexGrow: 0, flexShrink: 0 },

@@ -39,7 +39,7 @@ function ChoiceField({ field: { name, label, hint, options, isShort }, control }
 	const { field, fieldState } = useController({ name, control });
 	const chosen = options.find(({ value }) => value === field.value)?.label ?? '';
 	const error = fieldState.error?.message;
-	const choose = () => void pick({ title: label, options }).then(([{ value }]) => field.onChange(value), noop);
+	const choose = () => void pick({ title: label, options, current: String(field.value) }).then(([{ value }]) => field.onChange(value), noop);
 
 	return (
 		<View style={styles.choice}>
@@ -65,12 +65,24 @@ function ChoiceField({ field: { name, label, hint, options, isShort }, control }
 	);
 }
 
-export function FormFields({ state: { fields, control } }: { state: AdminFormState }) {
-	function draw(field: AdminField) {
+export function FormFields({ state: { fields, control, submit }, autoFocus }: { state: AdminFormState; autoFocus?: boolean }) {
+	function draw(field: AdminField, place: number) {
 		if (field.kind === 'switch') return <SwitchField key={field.name} field={field} control={control} />;
 		if (field.kind === 'choice') return <ChoiceField key={field.name} field={field} control={control} />;
 		const { name, label, hint, placeholder, kind } = field;
-		return <FormField key={name} control={control} name={name} label={label} hint={hint} placeholder={placeholder} {...KEYBOARDS[kind]} />;
+		return (
+			<FormField
+				key={name}
+				control={control}
+				name={name}
+				label={label}
+				hint={hint}
+				placeholder={placeholder}
+				autoFocus={autoFocus && place === 0}
+				onSubmitEditing={fields.length === 1 ? submit : undefined}
+				{...KEYBOARDS[kind]}
+			/>
+		);
 	}
 
 	return fields.map(draw);

@@ -10,6 +10,7 @@ export function FormPage({ form, onDone }: { form: AdminForm; onDone: (result: u
 		onDone(result);
 	});
 	const allowLeaving = useDiscardGuard(state.isDirty);
+	const [first] = form.fields;
 	const footer = (
 		<>
 			{!!state.failure && <Banner kind="error" message={state.failure} />}
@@ -20,7 +21,7 @@ export function FormPage({ form, onDone }: { form: AdminForm; onDone: (result: u
 	return (
 		<FormScreen title={form.title} footer={footer}>
 			{!!form.intro && <Text tone="muted">{form.intro}</Text>}
-			<FormFields state={state} />
+			<FormFields state={state} autoFocus={first && form.initial[first.name] === ''} />
 		</FormScreen>
 	);
 }

@@ -1,7 +1,7 @@
 import type { AdminPrompt } from '@bim/state';
 import { useAdminPicker } from '@bim/state';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, Text } from '../../../componentUI';
+import { Button, EmptyState, Icon, Screen, Text } from '../../../componentUI';
 import { ListRow, ListSearch, ServerList, tickable } from '../parts/Lists';
 import { useStyles } from './styles';
 
@@ -13,6 +13,7 @@ export function PickerPage({ prompt }: { prompt: AdminPrompt<'picker'> }) {
 	const { matches, failure, refetch, ...picker } = useAdminPicker(prompt);
 	const { title, submitLabel, among, options = [] } = prompt.picker;
 	const items = matches?.map((option) => ({ ...option, id: `option:${option.value}` }));
+	const markOf = (isPicked: boolean) => (submitLabel ? tickable(isPicked) : { trailing: isPicked && <Icon name="check" tone="accentText" /> });
 
 	return (
 		<Screen title={title}>
@@ -30,7 +31,7 @@ export function PickerPage({ prompt }: { prompt: AdminPrompt<'picker'> }) {
 					<ListRow
 						title={option.label}
 						notes={[option.detail]}
-						{...(submitLabel && tickable(picker.isPicked(option)))}
+						{...markOf(picker.isPicked(option))}
 						onPress={() => picker.choose(option)}
 					/>
 				)}

@@ -1,4 +1,5 @@
 import { useAdminPrompts } from '@bim/state';
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { AdminScreenProps } from '../routes';
 import { FormPage } from './FormPage';
@@ -12,7 +13,8 @@ export function PromptScreen({ route, navigation }: AdminScreenProps<'prompt'>) 
 
 	useEffect(() => prompt?.dismiss, [prompt]);
 	useEffect(() => {
-		if (!waiting) navigation.pop();
+		// Naming the stack makes it drop this very screen, even from under another.
+		if (!waiting) navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
 	}, [waiting, navigation]);
 
 	if (prompt?.kind === 'form') return <FormPage form={prompt.form} onDone={prompt.answer} />;
