@@ -26,8 +26,9 @@ export function watchOwnDevice(link: DeviceLink, { onGone, onReach }: { onGone: 
 export const watchOrganisation = (link: DeviceLink, onChange: (organisation: Loaded<OrganisationDoc> | null) => void) =>
 	watchDocument(doc(databaseOf(link), orgPath(link.identity.orgId)), onChange);
 
-export const watchOwnMember = (link: DeviceLink, onChange: (member: Loaded<MemberDoc> | null) => void) =>
-	watchDocument(doc(orgCollection(link, 'members'), link.identity.memberId), onChange);
+/** When one write ends the device and changes the member, as a suspension does, the emulator reports only this listener's refusal. */
+export const watchOwnMember = (link: DeviceLink, onChange: (member: Loaded<MemberDoc> | null) => void, onRefused: () => void) =>
+	watchDocument(doc(orgCollection(link, 'members'), link.identity.memberId), onChange, onRefused);
 
 export const watchDepartments = (link: DeviceLink, onChange: (departments: Loaded<DepartmentDoc>[]) => void) =>
 	watchQuery(query(orgCollection(link, 'departments'), orderBy('nameKey'), limit(LIMITS.departments)), ({ docs }) =>

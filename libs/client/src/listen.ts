@@ -26,17 +26,19 @@ export function keepListening(listen: (onError: (error: FirestoreError) => void)
 }
 
 /** Reports a document, or null once the server says that there is none. Offline, "none" only means "not cached", and is not reported. */
-export function watchDocument<Doc extends object>(ref: DocumentReference, onChange: (doc: Loaded<Doc> | null) => void): Stop {
-	return keepListening((onError) =>
-		onSnapshot(
-			ref,
-			{ includeMetadataChanges: true },
-			(snapshot) => {
-				if (snapshot.exists()) onChange(loadedFrom<Doc>(snapshot));
-				else if (!snapshot.metadata.fromCache) onChange(null);
-			},
-			onError
-		)
+export function watchDocument<Doc extends object>(ref: DocumentReference, onChange: (doc: Loaded<Doc> | null) => void, onRefused?: () => void): Stop {
+	return keepListening(
+		(onError) =>
+			onSnapshot(
+				ref,
+				{ includeMetadataChanges: true },
+				(snapshot) => {
+					if (snapshot.exists()) onChange(loadedFrom<Doc>(snapshot));
+					else if (!snapshot.metadata.fromCache) onChange(null);
+				},
+				onError
+			),
+		onRefused
 	);
 }
 

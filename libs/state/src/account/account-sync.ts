@@ -11,7 +11,7 @@ const CHECK_IN_EVERY_MS = 5 * MINUTE_MS;
 export const accountSync: CoreSync = ({ services, dispatch, getState, onChange, onStop }) => {
 	onStop(watchOwnDevice(services, { onGone: services.endSignIn, onReach: (reachesServer) => dispatch(deviceChanged({ reachesServer })) }));
 	onStop(watchOrganisation(services, (organisation) => dispatch(accountChanged({ organisation }))));
-	onStop(watchOwnMember(services, (me) => dispatch(accountChanged({ me }))));
+	onStop(watchOwnMember(services, (me) => dispatch(accountChanged({ me })), services.endSignIn));
 	onStop(watchDepartments(services, (departments) => dispatch(accountChanged({ departments }))));
 
 	const isInUse = () => selectIsForeground(getState()) && !selectIsOffline(getState());
