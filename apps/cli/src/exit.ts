@@ -13,3 +13,8 @@ export function reportFailure(error: unknown): void {
 	console.error(process.env.BIM_DEBUG && !(error instanceof Refusal) ? error : `error: ${firstLine}`);
 	process.exitCode = EXIT_CODES.failed;
 }
+
+/** A reader such as `head` closes the pipe once it has seen enough, which is no failure. */
+export function reportOutputFailure(error: NodeJS.ErrnoException): void {
+	if (error.code !== 'EPIPE') reportFailure(error);
+}

@@ -6,7 +6,7 @@ import { addExportCommand } from './commands/export';
 import { addMemberCommands } from './commands/members';
 import { addOrgCommands } from './commands/org';
 import { addSecretCommands } from './commands/secret';
-import { reportFailure } from './exit';
+import { reportFailure, reportOutputFailure } from './exit';
 
 const COMMANDS = [addOrgCommands, addMemberCommands, addAuditCommands, addExportCommand, addBackupCommands, addSecretCommands, addDoctorCommand];
 
@@ -18,4 +18,5 @@ const program = new Command('bim')
 
 for (const addCommands of COMMANDS) addCommands(program);
 
+process.stdout.on('error', reportOutputFailure);
 program.parseAsync().catch(reportFailure);
