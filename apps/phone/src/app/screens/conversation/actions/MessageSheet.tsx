@@ -62,7 +62,7 @@ export function MessageSheet({ message, scope }: { message: Message; scope: Omit
 				{canAnswer &&
 					row(isPinned ? 'pin-off' : 'pin', t(isPinned ? 'actions.unpin' : 'actions.pin'), () => scope.setPinned(message, !isPinned))}
 			</MenuGroup>
-			{isOwn && (
+			{isOwn && (scope.canWrite || message.status !== 'sent') && (
 				<MenuGroup>
 					{message.status === 'sent'
 						? row('delete', t('actions.delete'), scope.remove, true)

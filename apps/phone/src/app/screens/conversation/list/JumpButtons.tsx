@@ -1,5 +1,4 @@
 import { selectUnreadCount, useAppSelector } from '@bim/state';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconName, TouchableProps } from '../../../componentUI';
@@ -26,7 +25,7 @@ export function JumpToUnread({ onPress }: { onPress: () => void }) {
 }
 
 /** Counts what has arrived below while the reader is further up. */
-export const JumpToLatest = memo(function JumpToLatest({ conversationId, onPress }: { conversationId: string; onPress: () => void }) {
+export function JumpToLatest({ conversationId, onPress }: { conversationId: string; onPress: () => void }) {
 	const { t } = useTranslation('chat');
 	const styles = useStyles();
 	const count = useAppSelector((state) => selectUnreadCount(state, conversationId));
@@ -40,4 +39,4 @@ export const JumpToLatest = memo(function JumpToLatest({ conversationId, onPress
 			<Icon name="arrow-down" tone="strong" />
 		</Touchable>
 	);
-});
+}

@@ -1,3 +1,4 @@
+import type { Message } from '@bim/state';
 import { useMessageSearch } from '@bim/state';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
@@ -14,13 +15,17 @@ import { useStyles } from './styles';
 const SEARCH_DELAY_MS = 250;
 const STAY_AT_TOP = { disabled: true };
 
-type Hit = ReturnType<typeof useMessageSearch>['hits'][number];
+interface HitProps {
+	message: Message;
+	words: string;
+	namesConversation: boolean;
+}
 
-const HitRow = memo(function HitRow({ hit: { message, ranges }, namesConversation }: { hit: Hit; namesConversation: boolean }) {
+const HitRow = memo(function HitRow({ message, words, namesConversation }: HitProps) {
 	const styles = useStyles();
 	return (
 		<MessageLink message={message} namesConversation={namesConversation}>
-			{excerptOf(message.body?.text ?? '', ranges).map(({ text, isMatch }, index) =>
+			{excerptOf(message.body?.text ?? '', words).map(({ text, isMatch }, index) =>
 				isMatch ? (
 					<Text key={index} testID="match" style={styles.match}>
 						{text}
@@ -52,7 +57,7 @@ export function MessageSearchScreen({ route: { params } }: ScreenProps<'MessageS
 				key={words}
 				data={search.hits}
 				keyExtractor={({ message }) => `${message.conversationId}/${message.id}`}
-				renderItem={({ item }) => <HitRow hit={item} namesConversation={isEverywhere} />}
+				renderItem={({ item }) => <HitRow message={item.message} words={words} namesConversation={isEverywhere} />}
 				maintainVisibleContentPosition={STAY_AT_TOP}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.hits}

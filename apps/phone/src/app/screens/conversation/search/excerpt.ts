@@ -1,9 +1,7 @@
-const LEAD_IN = 32;
+import { matchRanges } from '@bim/domain';
+import { toOneLine } from '../text/rich-text';
 
-interface Range {
-	start: number;
-	end: number;
-}
+const LEAD_IN = 32;
 
 /** Shortens what comes before the first match, at a word where there is one, so that a match deep in a long message still shows. */
 function leadIn(before: string): string {
@@ -13,8 +11,12 @@ function leadIn(before: string): string {
 	return `…${tail.replace(/^\S*\s+(?=\S)|^[^\p{L}\p{N}]+/u, '')}`;
 }
 
-/** A text on one line, cut into the parts that match a search and the parts between them. */
-export function excerptOf(text: string, ranges: Range[]): { text: string; isMatch: boolean }[] {
+/** A message on one line, cut into the parts that match a search and the parts between them. */
+export function excerptOf(source: string, query: string): { text: string; isMatch: boolean }[] {
+	// The markup shows only when the match lies in it, such as in the address behind a link's label.
+	const words = toOneLine(source);
+	const text = matchRanges(words, query).length > 0 ? words : source;
+	const ranges = matchRanges(text, query);
 	const parts = ranges.flatMap(({ start, end }, index) => {
 		const before = text.slice(ranges[index - 1]?.end ?? 0, start);
 		return [
