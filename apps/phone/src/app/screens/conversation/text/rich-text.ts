@@ -36,26 +36,35 @@ function hidesDestination(label: string, href: string): boolean {
 
 function spansOf(tokens: Token[]): Span[] {
 	const spans: Span[] = [];
-	const open: { marks: Marks; from: number; literal: boolean }[] = [];
+	const open: { marks: Marks; from: number; closer: string }[] = [];
 	const add = (text: string, marks?: Marks) => void (text && spans.push({ ...open.at(-1)?.marks, ...marks, text }));
-	const begin = (marks: Marks, literal = false) => open.push({ marks: { ...open.at(-1)?.marks, ...marks }, from: spans.length, literal });
+	const begin = (marks: Marks, closer = '') => void open.push({ marks: { ...open.at(-1)?.marks, ...marks }, from: spans.length, closer });
+
+	function keepAsTyped(opener: string, closer: string) {
+		add(opener);
+		begin({}, closer);
+	}
+
+	// Markdown takes "tasks[0]()" for a link and "2*3*4" for emphasis, which would show them as "tasks0" and "234".
+	function enter(token: Token) {
+		const href = token.attrGet('href');
+		if (href) begin({ href });
+		else if (token.type === 'link_open') keepAsTyped('[', ']()');
+		else if (ENDS_INSIDE_WORD.test(spans.at(-1)?.text ?? '')) keepAsTyped(token.markup, token.markup);
+		else begin(token.tag === 'strong' ? { bold: true } : { italic: true });
+	}
+
+	function leave(token: Token) {
+		const closed = open.pop();
+		add(closed?.closer ?? '');
+		const href = token.type === 'link_close' && token.info !== 'auto' && closed?.marks.href;
+		if (href && hidesDestination(textOf(spans.slice(closed?.from)), href)) add(` (${href})`);
+	}
 
 	for (const token of tokens) {
-		if (token.type === 'link_open') {
-			begin({ href: token.attrGet('href') ?? undefined });
-		} else if (token.nesting === 1) {
-			// Markdown reads "2*3*4" as emphasis, which would show it as "234".
-			const literal = ENDS_INSIDE_WORD.test(spans.at(-1)?.text ?? '');
-			if (literal) add(token.markup);
-			begin(literal ? {} : token.tag === 'strong' ? { bold: true } : { italic: true }, literal);
-		} else if (token.nesting === -1) {
-			const closed = open.pop();
-			const href = token.type === 'link_close' && token.info !== 'auto' ? closed?.marks.href : undefined;
-			if (closed?.literal) add(token.markup);
-			if (href && hidesDestination(textOf(spans.slice(closed?.from)), href)) add(` (${href})`);
-		} else {
-			add(token.content, token.type === 'code_inline' ? { code: true } : undefined);
-		}
+		if (token.nesting === 1) enter(token);
+		else if (token.nesting === -1) leave(token);
+		else add(token.content, token.type === 'code_inline' ? { code: true } : undefined);
 	}
 	return spans;
 }

@@ -35,7 +35,7 @@ describe('rich text', () => {
 		'ftp://example.test/file',
 		'<b>raw</b> &amp; <script>x</script>',
 		'# title > quote - item ~~gone~~ a.md',
-		'2*3*4 and snake_case_name',
+		'2*3*4, tasks[0]() and snake_case_name',
 		String.raw`\\server\share\*.txt`
 	])('leaves %s as typed', (text) => {
 		expect(toOneLine(text)).toBe(text);
