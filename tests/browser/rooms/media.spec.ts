@@ -130,6 +130,15 @@ test('photos, videos and an avatar reach another device', async ({ openPhone }) 
 		await goBack(recipient);
 	});
 
+	await test.step('a video that the browser cannot play is offered as a download', async () => {
+		const { mime, bytes } = sampleVideo();
+		await pickFile(sender, () => attach(sender, 'Video'), { mime, bytes: bytes.fill(7, 32) });
+		await button(recipient, 'Play video').filter({ hasNotText: '0:02' }).click();
+		const [download] = await Promise.all([recipient.waitForEvent('download'), button(recipient, 'Open in another app').click()]);
+		expect(download.suggestedFilename()).toMatch(/\.mp4$/);
+		await goBack(recipient);
+	});
+
 	await test.step("a new avatar appears beside its owner's messages", async () => {
 		const pictures = recipient.getByTestId('messages').locator('img');
 		await expect(pictures).toHaveCount(1);

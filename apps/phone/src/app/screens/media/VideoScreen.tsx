@@ -1,7 +1,7 @@
 import { useAppDispatch, useMedia, voicePlayed } from '@bim/state';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/media/ProgressBar';
@@ -16,11 +16,15 @@ function Player({ uri }: { uri: string }) {
 	const dispatch = useAppDispatch();
 	const player = useVideoPlayer(uri);
 	const { status } = useEvent(player, 'statusChange', { status: player.status });
+	const hasStarted = useRef(false);
 
 	useEffect(() => {
+		// The player is ready anew after each seek, which must not end a pause.
+		if (status !== 'readyToPlay' || hasStarted.current) return;
+		hasStarted.current = true;
 		dispatch(voicePlayed(null));
 		player.play();
-	}, [dispatch, player]);
+	}, [dispatch, player, status]);
 
 	if (status !== 'error') return <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.filling} />;
 	const action = { label: t('video.openElsewhere'), onPress: () => void openInAnotherApp(uri).catch(toast.failure) };
