@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { consolePalettes, palettes, signInPalette } from '.';
+import { consolePalettes, initialFills, palettes, signInPalette } from '.';
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -38,7 +38,7 @@ describe.each(['light', 'dark'])('in the %s theme, text keeps a contrast of 4.5'
 			accentTint: ['strong', 'muted', 'accentText'],
 			mentionFill: ['link'],
 			highlight: ['strong', 'text'],
-			...under('onAccent', ['accent', 'danger', 'letterAvatar', 'groupAvatar', 'voicePill', 'voiceButton', 'offline']),
+			...under('onAccent', ['accent', 'danger', 'groupAvatar', 'voicePill', 'voiceButton', 'offline']),
 			...under('onFill', ['successFill', 'warningFill', 'errorFill'])
 		};
 		expect(unreadablePairs(palettes[theme], textsByGround)).toEqual([]);
@@ -55,6 +55,10 @@ describe.each(['light', 'dark'])('in the %s theme, text keeps a contrast of 4.5'
 		};
 		expect(unreadablePairs(consolePalettes[theme], textsByGround)).toEqual([]);
 	});
+});
+
+test('an initial keeps a contrast of 4.5 on each of its grounds', () => {
+	expect(initialFills.filter((fill) => contrast(fill, palettes.light.onAccent) < 4.5)).toEqual([]);
 });
 
 test('text on Sign-in keeps a contrast of 4.5 down the gradient', () => {

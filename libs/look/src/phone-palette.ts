@@ -37,7 +37,6 @@ const light = {
 	sender: '#117c61',
 	mentionFill: '#d1e0ff',
 	highlight: '#fbe3ad',
-	letterAvatar: '#677686',
 	voicePill: '#73757b'
 };
 
@@ -65,11 +64,13 @@ const dark: Palette = {
 	sender: '#17ac86',
 	mentionFill: '#3b426e',
 	highlight: '#5c4712',
-	letterAvatar: '#334155',
 	voicePill: '#4e5057'
 };
 
 export const palettes = { light, dark };
+
+/** Grounds for a person's initial, in both themes. Orange is kept for rooms, and the accent for bots. */
+export const initialFills = ['#677686', '#1f6fc5', '#0e7c86', '#2e7d4f', '#8a6d12', '#b8434f', '#b03a86', '#8048c7'];
 
 /** Sign-in looks the same in both themes. */
 export const signInPalette = {

@@ -1,5 +1,4 @@
 import { saveSettings, watchEmailChange, watchSettings } from '@bim/client';
-import { DEFAULT_SETTINGS } from '@bim/domain';
 import { omit, once } from 'es-toolkit';
 import { selectIsForeground } from '../account/device.slice';
 import type { AppSync, AppSyncContext, AppThunk } from '../messenger/types';
@@ -45,7 +44,7 @@ export const settingsSync: AppSync = (context) => {
 
 	onStop(
 		watchSettings(services, (settings) => {
-			dispatch(settingsReceived(settings ? omit(settings, ['id']) : DEFAULT_SETTINGS));
+			if (settings) dispatch(settingsReceived(omit(settings, ['id'])));
 			startWriting();
 		})
 	);

@@ -1,5 +1,7 @@
 import { avatarMediaId } from '@bim/domain';
+import { initialFills } from '@bim/look';
 import { useMediaUri } from '@bim/state';
+import { sumBy } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +19,8 @@ interface Props {
 	online?: boolean;
 }
 
+const fillOf = (name: string) => ({ backgroundColor: initialFills[sumBy(Array.from(name), (letter) => letter.charCodeAt(0)) % initialFills.length] });
+
 function Photo({ mediaId }: { mediaId: string }) {
 	const uri = useMediaUri(mediaId);
 	// expo-image's disk cache would keep the opened photo after a sign-out.
@@ -31,7 +35,7 @@ export const Avatar = memo(function Avatar({ name, avatarUrl, size = 40, kind = 
 
 	return (
 		<View style={{ width: size, height: size }}>
-			<View aria-hidden style={[styles.circle, styles[kind]]}>
+			<View aria-hidden style={[styles.circle, kind === 'person' ? fillOf(name) : styles[kind]]}>
 				{kind === 'person' ? (
 					<Text allowFontScaling={false} selectable={false} style={[styles.initial, { fontSize: size * 0.42 }]}>
 						{initial?.toUpperCase()}

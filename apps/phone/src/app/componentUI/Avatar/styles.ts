@@ -3,7 +3,6 @@ import { themedStyles } from '../../theme';
 
 export const useStyles = themedStyles((palette) => ({
 	circle: { flex: 1, borderRadius: radius.round, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-	person: { backgroundColor: palette.letterAvatar },
 	group: { backgroundColor: palette.groupAvatar },
 	bot: { backgroundColor: palette.accent },
 	initial: { color: palette.onAccent, fontWeight: '600' },

@@ -6,5 +6,5 @@ export const BAR_HEIGHT = 62;
 export const styles = StyleSheet.create({
 	bar: { paddingTop: space.xxs, elevation: 0 },
 	badge: { position: 'absolute', top: -4, start: 20, width: 44, alignItems: 'flex-start' },
-	label: { fontSize: fontSize.tiny, lineHeight: 14, fontWeight: '600' }
+	label: { fontFamily: 'System', fontSize: fontSize.tiny, lineHeight: 14, fontWeight: '600' }
 });

@@ -3,7 +3,7 @@ import { MenuRow } from '../../../../componentUI';
 import { usePalette } from '../../../../theme';
 import type { TimeRowProps } from './props';
 
-const FIELD = { height: TOUCH_TARGET, border: 0, background: 'none', font: `${fontSize.large}px system-ui, sans-serif`, colorScheme: 'light dark' };
+const FIELD = { height: TOUCH_TARGET, border: 0, background: 'none', font: `${fontSize.large}px sans-serif`, colorScheme: 'light dark' };
 
 export function TimeRow({ title, time, onChange }: TimeRowProps) {
 	const style = { ...FIELD, color: usePalette().strong };
