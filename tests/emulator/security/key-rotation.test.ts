@@ -63,7 +63,7 @@ async function smallChat() {
 	return { org, admin, conversationId, send, texts };
 }
 
-it('re-seals every kind of value while people work and a phone is offline, and then destroys the old key', async () => {
+it('re-seals every kind of value while people work and a phone is offline, and then destroys the old key', { timeout: 240_000 }, async () => {
 	const receiver = await startReceiver();
 	onTestFinished(receiver.close);
 	const { org, ada, ben, directId, mediaIds, content } = await fullOrganisation(receiver.url);

@@ -35,7 +35,7 @@ async function restore(file: string, { replace }: { replace?: boolean }, command
 
 	console.log(`Restored ${name} as it was at ${backedUpAt}: ${documents} documents.`);
 	console.log('Everyone signs in again. Those whose sign-in account was lost use "Forgot password".');
-	console.log('Repeat the suspensions, removals and key revocations made since then.');
+	console.log('Repeat the suspensions, removals, legal holds and key revocations made since then.');
 	for (const email of accountsNotRestored) console.error(`error: The sign-in account of ${email} was not restored. Their member page says why.`);
 	if (accountsNotRestored.length > 0) process.exitCode = EXIT_CODES.faultFound;
 }

@@ -1,7 +1,7 @@
 import type { Subject } from '../core/subject';
+import { reportHeldSecrets } from '../keys/held-secrets';
 import { encryptionStatus, rotateOrganisationKey } from './key-rotation';
 import { resealJob } from './reseal-job';
-import { reportHeldSecrets } from './secret-rotation';
 
 export { backUp } from './backup/back-up';
 export { restore } from './backup/restore';

@@ -1,24 +1,16 @@
 import { OPERATOR_ACTOR_ID, Refusal } from '@bim/domain';
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import pMap from 'p-map';
 import { stageAudit } from '../audit/stage-audit';
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
 import { allOrgs } from '../core/org';
+import { fingerprintsHeldByFunctions } from '../keys/held-secrets';
 import { freshKeyring } from '../keys/keyring';
 import { MASTER_SECRET_NAME, masterKeys } from '../keys/master-secret';
 import { stageRewrap } from '../keys/versions';
 
 const AT_ONCE = { concurrency: 10 };
-
-const reportRef = (org: Org) => org.collection<{ fingerprints: number[] }>('keys').doc('heldSecrets');
-const reportedFingerprints = async (org: Org) => (await reportRef(org).get()).data()?.fingerprints ?? [];
-
-/** Lets the operator's command see which master secrets the running functions hold. */
-export async function reportHeldSecrets(org: Org): Promise<void> {
-	const { fingerprints } = masterKeys();
-	if (!isEqual(await reportedFingerprints(org), fingerprints)) await reportRef(org).set({ fingerprints });
-}
 
 const rewrap = (org: Org) =>
 	firestore().runTransaction(async (transaction) => {
@@ -35,7 +27,7 @@ export async function rotateMasterSecret(): Promise<{ organisations: number; rew
 	const orgs = await allOrgs();
 	// A wrong old secret stops the rotation here, before it has changed anything.
 	await pMap(orgs, freshKeyring, AT_ONCE);
-	if (orgs.length > 0 && !(await pMap(orgs, reportedFingerprints, AT_ONCE)).flat().includes(current)) {
+	if (orgs.length > 0 && !(await fingerprintsHeldByFunctions()).includes(current)) {
 		throw new Refusal(
 			'misconfigured',
 			'The functions do not hold the new secret yet. Deploy them with both secrets, and try again a minute later.'

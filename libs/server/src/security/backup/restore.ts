@@ -7,7 +7,9 @@ import { stageAudit } from '../../audit/stage-audit';
 import { firestore } from '../../core/firebase';
 import { Org } from '../../core/org';
 import type { JobDoc } from '../../jobs/job';
+import { fingerprintsHeldByFunctions } from '../../keys/held-secrets';
 import { KEY_CACHE_MS, keyringRef, storedKeyring } from '../../keys/keyring';
+import { MASTER_SECRET_NAME, masterKeys } from '../../keys/master-secret';
 import { stageRewrap } from '../../keys/versions';
 import { openArchive } from './archive';
 import type { Frame } from './frames';
@@ -29,6 +31,12 @@ async function inspect(readLines: ReadLines) {
 	const organisation = first?.[0]?.data as OrganisationDoc;
 	if (organisation.dataFormat > SERVER_DATA_FORMAT) throw new Refusal('invalid', 'This backup was made by a newer release.');
 	return { org: new Org(orgId), organisation, backedUpAt: new Date(createdAt).toISOString() };
+}
+
+async function requireSecretOfFunctions(): Promise<void> {
+	const held = await fingerprintsHeldByFunctions();
+	if (held.length === 0 || held.includes(masterKeys().current)) return;
+	throw new Refusal('misconfigured', `The functions hold another master secret. Set ${MASTER_SECRET_NAME} to theirs, a comma, and the backup's.`);
 }
 
 async function erase(org: Org): Promise<void> {
@@ -56,6 +64,7 @@ async function restoreDocumentsBelow(org: Org, readLines: ReadLines): Promise<nu
 /** The organisation's own document comes last. Until then nobody signs in and no trigger acts, so a restore that stops half way can be run again. */
 export async function restore(readLines: ReadLines, { replace = false } = {}) {
 	const { org, organisation, backedUpAt } = await inspect(readLines);
+	await requireSecretOfFunctions();
 	if (!replace && (await org.ref.get()).exists) {
 		throw new Refusal('conflict', `${organisation.name} still exists. Pass --replace to delete all that it holds and go back to the backup.`);
 	}
