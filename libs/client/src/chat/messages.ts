@@ -64,5 +64,10 @@ export const fetchMessageChanges = (link: DeviceLink, conversationId: string, ch
 	fetchMessages(conversationId, latestChanges(link, conversationId, changes));
 
 /** Reports new messages, and edits, deletions and reactions however far back their message is. */
-export const watchMessageChanges = (link: DeviceLink, conversationId: string, changes: Changes, onChanges: (changed: SealedMessage[]) => void) =>
-	watchChanges(latestChanges(link, conversationId, changes), (changed) => onChanges(changed.map(messageIn(conversationId))));
+export const watchMessageChanges = (
+	link: DeviceLink,
+	conversationId: string,
+	changes: Changes,
+	onChanges: (changed: SealedMessage[]) => void,
+	onRefused: () => void
+) => watchChanges(latestChanges(link, conversationId, changes), (changed) => onChanges(changed.map(messageIn(conversationId))), onRefused);

@@ -1,5 +1,5 @@
 import type { Loaded } from '@bim/domain';
-import type { Query, QueryDocumentSnapshot } from 'firebase/firestore';
+import type { Query, QueryDocumentSnapshot, QuerySnapshot } from 'firebase/firestore';
 import { getDocsFromServer, limit, onSnapshot, orderBy, query } from 'firebase/firestore';
 import { loadedFrom } from '../database';
 import type { Stop } from '../listen';
@@ -15,23 +15,21 @@ export async function fetchAll<Doc extends object>(wanted: Query): Promise<Loade
 }
 
 /** Reports the results that are new or different each time the server confirms a query, so the work follows the change and not the list. */
-export function watchChanges(watched: Query, onChanges: (changed: QueryDocumentSnapshot[], all: QueryDocumentSnapshot[]) => void): Stop {
+export function watchChanges(
+	watched: Query,
+	onChanges: (changed: QueryDocumentSnapshot[], all: QueryDocumentSnapshot[]) => void,
+	onRefused?: () => void
+): Stop {
 	const unreportedIds = new Set<string>();
-	return keepListening((onError) =>
-		onSnapshot(
-			watched,
-			{ includeMetadataChanges: true },
-			(snapshot) => {
-				for (const { doc } of snapshot.docChanges()) unreportedIds.add(doc.id);
-				if (snapshot.metadata.fromCache) return;
-				const all = snapshot.docs;
-				const changed = all.filter(({ id }) => unreportedIds.has(id));
-				unreportedIds.clear();
-				onChanges(changed, all);
-			},
-			onError
-		)
-	);
+	function report(snapshot: QuerySnapshot) {
+		for (const { doc } of snapshot.docChanges()) unreportedIds.add(doc.id);
+		if (snapshot.metadata.fromCache) return;
+		const all = snapshot.docs;
+		const changed = all.filter(({ id }) => unreportedIds.has(id));
+		unreportedIds.clear();
+		onChanges(changed, all);
+	}
+	return keepListening((onError) => onSnapshot(watched, { includeMetadataChanges: true }, report, onError), onRefused);
 }
 
 export interface RecentChanges<Value> {

@@ -4,6 +4,7 @@ import { LIMITS, SECOND_MS } from '@bim/domain';
 import { delay, noop } from 'es-toolkit';
 import type { AppThunk } from '../../messenger/types';
 import { keyLoaderOf } from '../keys/conversation-keys';
+import { participantsDoubted } from '../list/chats.slice';
 import { viewChanged } from '../view/views.slice';
 import { fetchMissedChanges, fillHistory, settledUpTo, takeInChanges } from './catch-up';
 import { selectHistory } from './histories.slice';
@@ -23,10 +24,11 @@ function listenUntil(conversationId: string, closed: Promise<unknown>): AppThunk
 		let stop: Stop = noop;
 		let applied: Promise<unknown> = Promise.resolve();
 		const failed = new Promise((_resolve, reject) => {
-			stop = watchMessageChanges(services, conversationId, { since, count }, (changed) => {
+			function onChanges(changed: SealedMessage[]) {
 				applied = applied.then(() => dispatch(inTurn(conversationId, () => dispatch(apply(changed)))));
 				applied.catch(reject);
-			});
+			}
+			stop = watchMessageChanges(services, conversationId, { since, count }, onChanges, () => dispatch(participantsDoubted([conversationId])));
 			dispatch(fillHistory(conversationId, LIMITS.cachedMessages)).catch(reject);
 		});
 		await Promise.race([closed, failed]).finally(stop);
