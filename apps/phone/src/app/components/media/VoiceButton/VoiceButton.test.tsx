@@ -10,8 +10,8 @@ const mockRecorder = {
 	uri: 'file:///cache/recording.m4a',
 	durationMillis: 0,
 	prepareToRecordAsync: jest.fn(),
-	record: jest.fn(),
-	pause: jest.fn(),
+	record: jest.fn(() => (mockRecorder.isRecording = true)),
+	pause: jest.fn(() => (mockRecorder.isRecording = false)),
 	stop: jest.fn(),
 	getStatus: () => mockRecorder
 };

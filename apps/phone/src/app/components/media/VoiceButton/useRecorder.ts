@@ -77,16 +77,15 @@ export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 	const tick = useEffectEvent(() => {
 		if (phase.current !== 'open') return;
 		const recorded = recordedSeconds();
+		if (recorder.isRecording && (recorded === LIMITS.voiceSeconds || !navigation.isFocused())) recorder.pause();
 		setSeconds(recorded);
-		if (recorded < LIMITS.voiceSeconds && navigation.isFocused()) return;
-		recorder.pause();
-		setIsPaused(true);
+		setIsPaused(!recorder.isRecording);
 	});
 	useEffect(() => {
-		if (state !== 'recording' || isPaused) return;
+		if (state !== 'recording') return;
 		const timer = setInterval(tick, TICK_MS);
 		return () => clearInterval(timer);
-	}, [state, isPaused]);
+	}, [state]);
 
 	// A layout effect, so that it comes before expo-audio releases the recorder.
 	const abandon = useEffectEvent(() => stop(false));
