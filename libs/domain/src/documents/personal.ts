@@ -1,7 +1,7 @@
 export const NOTIFY_MODES = ['all', 'mentionsDirect', 'off'] as const;
 export type NotifyMode = (typeof NOTIFY_MODES)[number];
 
-/** `settings/{memberId}`: only its owner reads or writes it, always whole. Until then the defaults apply. */
+/** `settings/{memberId}`: only its owner reads or writes it. Until their first change the defaults apply. */
 export interface SettingsDoc {
 	notifyMode: NotifyMode;
 	/** `HH:mm` in `timeZone`. */

@@ -1,7 +1,7 @@
 import { saveMood, watchMoodAnswer } from '@bim/client';
 import { isTimeZone, MINUTE_MS, wallClock } from '@bim/domain';
 import { selectOrganisation } from '../account/account.slice';
-import { selectIsForeground } from '../account/device.slice';
+import { selectIsForeground, selectIsOffline } from '../account/device.slice';
 import type { AppState, AppSync } from '../messenger/types';
 import { moodChanged } from './mood.slice';
 
@@ -27,7 +27,7 @@ export const moodSync: AppSync = ({ services, dispatch, getState, onChange, onSt
 	// A refusal means that another device answered first, or that the day is over. Either way there is nothing left to send.
 	const dropAnswer = () => dispatch(moodChanged({ unsent: null }));
 	onChange(
-		(state) => state.mood.unsent,
+		(state) => !selectIsOffline(state) && state.mood.unsent,
 		(unsent) => void (unsent && saveMood(services, unsent.date, unsent.score).then(dropAnswer, dropAnswer))
 	);
 };

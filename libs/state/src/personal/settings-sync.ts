@@ -1,6 +1,6 @@
-import { saveSettings, watchEmailChange, watchSettings } from '@bim/client';
-import { omit, once } from 'es-toolkit';
-import { selectIsForeground } from '../account/device.slice';
+import { createSettings, saveSettings, watchEmailChange, watchSettings } from '@bim/client';
+import { omit } from 'es-toolkit';
+import { selectIsForeground, selectIsOffline } from '../account/device.slice';
 import type { AppSync, AppSyncContext, AppThunk } from '../messenger/types';
 import { emailChangeReceived, selectSettings, settingsChosen, settingsReceived, settingsRefused, settingsSaved } from './settings.slice';
 
@@ -10,17 +10,20 @@ export const chooseQuietHours =
 	(dispatch, _getState, { platform }) =>
 		void dispatch(settingsChosen({ quietStart, quietEnd, timeZone: platform.timeZone() }));
 
-function saveChanges({ services, dispatch, getState, onChange }: AppSyncContext) {
+function saveChanges({ services, dispatch, onChange }: AppSyncContext) {
 	onChange(
-		(state) => state.settings.unsaved,
+		(state) => !selectIsOffline(state) && state.settings.unsaved,
 		(unsaved) => {
 			if (!unsaved) return;
-			const settings = selectSettings(getState());
 			let isLatest = true;
-			saveSettings(services, settings).then(
-				() => isLatest && dispatch(settingsSaved(settings)),
-				() => isLatest && dispatch(settingsRefused())
-			);
+			const save = async () => isLatest && saveSettings(services, unsaved);
+			// A member's first change finds no document to update.
+			save()
+				.catch(() => createSettings(services).then(save))
+				.then(
+					() => isLatest && dispatch(settingsSaved()),
+					() => isLatest && dispatch(settingsRefused())
+				);
 			return () => (isLatest = false);
 		}
 	);
@@ -36,17 +39,9 @@ function followTimeZone({ services: { platform }, dispatch, getState, onChange }
 
 export const settingsSync: AppSync = (context) => {
 	const { services, dispatch, onStop } = context;
-	// Settings are written whole, so a write before the first read could undo what another device chose.
-	const startWriting = once(() => {
-		saveChanges(context);
-		followTimeZone(context);
-	});
-
-	onStop(
-		watchSettings(services, (settings) => {
-			if (settings) dispatch(settingsReceived(omit(settings, ['id'])));
-			startWriting();
-		})
-	);
+	// Settings are never deleted, so "no document" only means that the defaults still apply.
+	onStop(watchSettings(services, (settings) => settings && dispatch(settingsReceived(omit(settings, ['id'])))));
 	onStop(watchEmailChange(services, (request) => dispatch(emailChangeReceived(request?.email ?? null))));
+	saveChanges(context);
+	followTimeZone(context);
 };

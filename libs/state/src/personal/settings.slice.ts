@@ -26,7 +26,7 @@ export const settingsSlice = createSlice({
 			state.refused = false;
 		},
 		settingsReceived: (state, { payload }: PayloadAction<SettingsDoc>) => ({ ...state, saved: payload }),
-		settingsSaved: (state, { payload }: PayloadAction<SettingsDoc>) => ({ ...state, saved: payload, unsaved: null }),
+		settingsSaved: (state) => ({ ...state, saved: { ...state.saved, ...state.unsaved }, unsaved: null }),
 		settingsRefused: (state) => ({ ...state, unsaved: null, refused: true }),
 		appLockChosen: (state, { payload }: PayloadAction<boolean>) => ({ ...state, appLock: payload }),
 		emailChangeReceived: (state, { payload }: PayloadAction<string | null>) => ({ ...state, requestedEmail: payload })

@@ -24,7 +24,7 @@ const fillOf = (name: string) => ({ backgroundColor: initialFills[sumBy(Array.fr
 function Photo({ mediaId }: { mediaId: string }) {
 	const uri = useMediaUri(mediaId);
 	// expo-image's disk cache would keep the opened photo after a sign-out.
-	return uri ? <Image source={uri} alt="" cachePolicy="memory" recyclingKey={mediaId} style={StyleSheet.absoluteFill} /> : null;
+	return uri ? <Image source={uri} accessibilityLabel="" cachePolicy="memory" recyclingKey={mediaId} style={StyleSheet.absoluteFill} /> : null;
 }
 
 export const Avatar = memo(function Avatar({ name, avatarUrl, size = 40, kind = 'person', online }: Props) {
