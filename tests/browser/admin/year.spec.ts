@@ -37,10 +37,13 @@ async function importNewcomers(admin, { ada }) {
 		await expect(admin.row('No Address')).toContainText('Error');
 	});
 
-	await test.step('exports them all, in a file that changes nothing when imported', async () => {
+	await test.step('pages, selects and exports them all, in a file that changes nothing when imported', async () => {
 		await admin.goTo('Members');
 		await admin.press('Next');
 		await admin.sees('Showing 51–100');
+		await admin.page.getByRole('checkbox', { name: 'Select all on this page' }).check();
+		await admin.press('Select all that match');
+		await admin.sees('2,003 selected');
 		await chooseFile(admin, await exported(admin));
 		await admin.sees('This file would change nothing.');
 		await expect(admin.button('Skip 2,003')).toBeVisible();

@@ -1,11 +1,14 @@
 import type { Call } from '@bim/client';
 import { signInProblemOf } from '@bim/client';
-import { credentialsSchema, definitionOf, Refusal } from '@bim/domain';
+import { credentialsSchema, definitionOf, MINUTE_MS, Refusal } from '@bim/domain';
 import { i18n } from '@bim/text';
 import type * as z from 'zod';
 import { failureOf } from '../../core/failure';
 import type { Desk } from './desk';
 import { t } from './words';
+
+/** For an action whose work grows with the organisation: waits as long as the server may take. */
+export const PATIENTLY = { timeout: 5 * MINUTE_MS };
 
 /** Everything that an action's schema has against an input, so that a form can mark all its faulty fields at once. */
 export class InputFaults extends Error {

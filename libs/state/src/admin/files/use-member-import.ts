@@ -4,6 +4,7 @@ import { chunk, countBy, keyBy } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useAnswer } from '../../core/action-hooks';
 import { failureOf } from '../../core/failure';
+import { PATIENTLY } from '../desk/checked-call';
 import type { Desk } from '../desk/desk';
 import { commandOf } from '../desk/desk';
 import { useDesk } from '../desk/desk-provider';
@@ -67,7 +68,7 @@ export function useMemberImport() {
 	const changes = draft?.preview?.filter(({ outcome }) => outcome === 'add' || outcome === 'update').length ?? 0;
 	const start = commandOf(desk, { label: t('import.start', { count: changes }), icon: 'account-plus-outline' }, async () => {
 		const rows = draft?.reading?.rows ?? [];
-		const { id } = await desk.call('import.start', { rows: importRowsOf(rows), invite });
+		const { id } = await desk.call('import.start', { rows: importRowsOf(rows), invite }, PATIENTLY);
 		setStarted({ jobId: id, settled: rows.filter(({ outcome }) => outcome !== 'add') });
 		discard();
 	});

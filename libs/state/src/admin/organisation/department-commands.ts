@@ -1,5 +1,6 @@
 import type { DepartmentView } from '@bim/domain';
 import { Refusal } from '@bim/domain';
+import { PATIENTLY } from '../desk/checked-call';
 import type { AdminCommand, Desk } from '../desk/desk';
 import { commandOf } from '../desk/desk';
 import { t } from '../desk/words';
@@ -43,7 +44,7 @@ export function departmentCommands(desk: Desk, { id: departmentId, name, memberC
 			fields: [{ name: 'intoId', kind: 'choice', label: t('departments.mergeInto'), options: others(t('departments.choose')) }],
 			async submit({ intoId }) {
 				if (!intoId) throw new Refusal('invalid', t('departments.chooseFirst'), 'intoId');
-				await desk.call('department.merge', { departmentId, intoId });
+				await desk.call('department.merge', { departmentId, intoId }, PATIENTLY);
 			}
 		});
 		return t('departments.merged', { name });
@@ -57,7 +58,7 @@ export function departmentCommands(desk: Desk, { id: departmentId, name, memberC
 			destructive: true,
 			initial: { moveToId: '' },
 			fields: [{ name: 'moveToId', kind: 'choice', label: t('departments.moveTo'), options: others(), shownWhen: () => count > 0 }],
-			submit: ({ moveToId }) => desk.call('department.delete', { departmentId, moveToId: moveToId || null })
+			submit: ({ moveToId }) => desk.call('department.delete', { departmentId, moveToId: moveToId || null }, PATIENTLY)
 		});
 		return t('departments.deleted', { name });
 	});
