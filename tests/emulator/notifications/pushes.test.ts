@@ -1,9 +1,10 @@
 import { DEFAULT_SETTINGS, localPushToken, MINUTE_MS, participantId, PRESENCE_LEASE_MS, pushBinding, toLoaded } from '@bim/domain';
 import { openJson } from '@bim/sealing';
-import { freshKeyring, messageCreated, sweepOrg } from '@bim/server';
+import { freshKeyring, messageCreated, pushGateway, sweepOrg } from '@bim/server';
 import { Timestamp } from 'firebase-admin/firestore';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { addColleague, newOrganisation, sendText, signIn } from '../../support/people';
+import { seedMessages } from '../messaging/scenes';
 
 let org, ada, jorg, tess, roomId;
 
@@ -18,12 +19,13 @@ const holdLease = ({ memberId, deviceId }, at) =>
 		.collection('presence')
 		.doc(memberId)
 		.set({ lastSeenAt: Timestamp.now(), leases: { [deviceId]: Timestamp.fromMillis(at) } });
+const storedMessage = async (id) => toLoaded(id, (await org.messages(roomId).doc(id).get()).data());
 const entriesFor = async (messageId) => (await org.collection('inbox').where('messageId', '==', messageId).get()).docs;
 
 /** Sends a message and runs its trigger here, which races the emulator's own run as a repeated delivery would. */
 async function announce(text, details = {}) {
 	const { id } = await sendText(ada, roomId, text, details);
-	const message = toLoaded(id, (await org.messages(roomId).doc(id).get()).data());
+	const message = await storedMessage(id);
 	await messageCreated(org, message);
 	return message;
 }
@@ -137,4 +139,16 @@ test('the sweep removes old entries and keeps the rest', async () => {
 
 	await sweepOrg(org);
 	expect((await entriesFor(message.id)).map(({ id }) => id)).toEqual([recent.id]);
+});
+
+test('a trigger that comes too late pushes nothing, and the gateway records each send once', async () => {
+	const [id] = await seedMessages(org, roomId, ada, ['Is anyone there?']);
+	const message = await storedMessage(id);
+	const recorded = () => pushGateway.sends.filter(({ messageId }) => messageId === id).map(({ memberId }) => memberId);
+
+	await messageCreated(org, { ...message, createdAt: Date.now() - 11 * MINUTE_MS });
+	expect(recorded()).toEqual([]);
+
+	await Promise.all([messageCreated(org, message), messageCreated(org, message)]);
+	expect(recorded().sort()).toEqual([jorg.memberId, tess.memberId].sort());
 });

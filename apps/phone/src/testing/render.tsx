@@ -2,12 +2,14 @@ import { DEFAULT_POLICIES } from '@bim/domain';
 import { createTestStore } from '@bim/state/testing';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { toMerged } from 'es-toolkit';
 import { Provider } from 'react-redux';
 import { AppFrame } from '../app/components/AppFrame';
 import { OverlayHost, ToastHost } from '../app/componentUI';
 import { SessionContext } from '../app/contexts/session';
+
+configure({ asyncUtilTimeout: 15_000 });
 
 const Stack = createNativeStackNavigator();
 

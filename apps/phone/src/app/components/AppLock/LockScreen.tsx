@@ -32,7 +32,6 @@ export function LockScreen() {
 	return (
 		<KeyboardAvoidingView behavior="padding" style={styles.screen}>
 			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-				{' '}
 				<EmptyState
 					icon="lock-outline"
 					title={t('lock.locked')}
