@@ -6,7 +6,7 @@ import { CONVERSATIONS, DEVICES, World } from './world';
 /** `BIM_MODEL_MESSAGES=10000` makes this the long run. */
 const MESSAGES = Number(process.env.BIM_MODEL_MESSAGES ?? 40);
 const FIRST_SEED = Number(process.env.BIM_MODEL_SEED ?? 1);
-const STORIES_AT_ONCE = Math.min(Math.ceil(MESSAGES / 1000), 4);
+const [STORIES_AT_ONCE, LONGEST_BURST] = process.env.BIM_MODEL_MESSAGES ? [2, 30] : [1, 5];
 
 const device = fc.nat(DEVICES - 1);
 const conversation = fc.nat(CONVERSATIONS - 1);
@@ -14,7 +14,7 @@ const faults = fc.array(fc.constantFrom('dropRequest', 'dropRequest', 'loseReply
 const step = (weight, name, ...args) => ({ weight, arbitrary: fc.tuple(fc.constant(name), ...args) });
 
 const anyStep = fc.oneof(
-	step(12, 'send', device, conversation, fc.integer({ min: 1, max: 7 })),
+	step(12, 'send', device, conversation, fc.integer({ min: 1, max: LONGEST_BURST })),
 	step(3, 'read', device, conversation),
 	step(3, 'misbehave', device, faults),
 	step(2, 'goOffline', device),

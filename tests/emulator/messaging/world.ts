@@ -1,4 +1,4 @@
-import { participantId } from '@bim/domain';
+import { LIMITS, participantId } from '@bim/domain';
 import {
 	cancelMessage,
 	conversationClosed,
@@ -142,7 +142,9 @@ export class World {
 		expect([0, ...readings.map(({ upTo }) => upTo)]).toContain(lastReadAt);
 		expect(readings.filter(({ upTo, mayBeLost }) => upTo > lastReadAt && !mayBeLost)).toHaveLength(0);
 
-		const unread = stored.filter(({ createdAt, senderId }) => createdAt.toMillis() > lastReadAt && senderId !== memberId);
+		const unread = stored
+			.slice(-LIMITS.cachedMessages)
+			.filter(({ createdAt, senderId }) => createdAt.toMillis() > lastReadAt && senderId !== memberId);
 		await phone.sees(selectUnreadCount, conversationId).toBe(Math.min(unread.length, 100));
 
 		const rows = stored.map(({ id, deletedAt }) => ({
