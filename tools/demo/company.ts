@@ -25,3 +25,11 @@ export const emailOf = (name: string) => `${name}@larkfield.example`;
 
 /** Invited, and yet to sign in. */
 export const NEW_STARTER = { email: emailOf('noor'), displayName: 'Noor Siddiqui', departmentName: 'Support', role: 'member' } as const;
+
+export const MOODS: [Person, score: number][] = [
+	['zoe', 5],
+	['oren', 4],
+	['ishita', 5],
+	['marta', 3],
+	['farid', 4]
+];

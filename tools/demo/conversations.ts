@@ -4,6 +4,7 @@ import { EVERYONE } from './company';
 export interface Line {
 	from: Person;
 	text?: string;
+	picture?: true;
 	place?: { lat: number; lng: number };
 	/** The position of the quoted line in its conversation. */
 	replyTo?: number;
@@ -86,6 +87,7 @@ export const CONVERSATIONS: Script[] = [
 				text: 'The paint samples are back. Moss green and chalk both passed the salt test.',
 				reactions: { '👍': ['amara', 'kwame', 'ishita'] }
 			},
+			{ from: 'zoe', picture: true },
 			{ from: 'ishita', text: 'Dealers keep asking about range. What can we print?' },
 			{ from: 'farid', text: 'The frames cleared customs and reach us on Tuesday.' },
 			{ from: 'yuki', text: '80 km in eco mode. We averaged 86 over twelve rides.', replyTo: 1, reactions: { '🔥': ['ishita'] } },

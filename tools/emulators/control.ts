@@ -39,6 +39,8 @@ export const unusedMails = async (ports: Pick<Ports, 'auth'>) =>
 export const setPassword = (ports: Pick<Ports, 'auth'>, { oobCode }: Mail, newPassword: string) =>
 	ask(ports.auth, 'POST', `/identitytoolkit.googleapis.com/v1/accounts:resetPassword?key=${DEMO_API_KEY}`, { oobCode, newPassword });
 
+export const shutDownFirestore = (ports: Ports) => ask(ports.firestore, 'POST', '/shutdown');
+
 export const exportData = (ports: Ports, folder: string) => ask(ports.hub, 'POST', '/_admin/export', { path: folder });
 
 /** Rejects with the compiler's words when the rules have a mistake. */

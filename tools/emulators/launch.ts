@@ -1,4 +1,4 @@
-import { delay, omit } from 'es-toolkit';
+import { attempt, attemptAsync, delay, omit } from 'es-toolkit';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, open, readFile, rm } from 'node:fs/promises';
@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Problem } from '../common/problem';
 import { firebaseCommand, requireJava } from '../common/programs';
-import { loadRules, protectFromEnumeration } from './control';
+import { loadRules, protectFromEnumeration, shutDownFirestore } from './control';
 import { firebaseEnvironment, writeFirebaseFiles, writeFirebasePreferences } from './firebase-setup';
 import type { EmulatorPlan } from './plan';
 import { DEMO_PROJECT } from './plan';
@@ -41,6 +41,12 @@ async function untilReady(logFile: string, hasEnded: () => boolean): Promise<voi
 	}
 }
 
+/** A `firebase` command that was killed leaves its workers and Firestore running, the latter on our port. */
+async function endOrphans(processGroup: number, { ports }: EmulatorPlan): Promise<void> {
+	attempt(() => process.kill(-processGroup));
+	await attemptAsync(() => shutDownFirestore(ports));
+}
+
 /** Starts Auth, Firestore and Functions over the bundle that is in the plan's functions folder. */
 export async function launchEmulators(plan: EmulatorPlan, options: LaunchOptions): Promise<RunningEmulators> {
 	const { masterSecret, host = LOOPBACK, flags = [], environment } = options;
@@ -63,7 +69,10 @@ export async function launchEmulators(plan: EmulatorPlan, options: LaunchOptions
 			detached: true
 		}
 	);
-	const ended = once(firebase, 'exit').then(() => rm(temporaryFolder, { recursive: true, force: true }));
+	const ended = once(firebase, 'exit').then(async ([, signal]) => {
+		if (signal && firebase.pid) await endOrphans(firebase.pid, plan);
+		await rm(temporaryFolder, { recursive: true, force: true });
+	});
 	const stop = () => {
 		firebase.stdin?.end();
 		return ended;

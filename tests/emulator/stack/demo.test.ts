@@ -13,7 +13,7 @@ test('the demo organisation has departments, a dozen active members and busy roo
 
 	const admin = await signIn(emailOf('amara'), { password: DEMO_PASSWORD });
 	expect((await admin.call('department.list', {})).items).toHaveLength(5);
-	await expect.poll(() => admin.call('dashboard.get', { days: 7 })).toMatchObject({ users: 12, activeRooms: 4 });
+	await expect.poll(() => admin.call('dashboard.get', { days: 7 })).toMatchObject({ users: 12, activeRooms: 4, media: 1, mood: 4.2 });
 });
 
 test('the demo organisation cannot be made in a real project', async () => {
