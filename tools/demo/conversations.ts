@@ -90,7 +90,7 @@ export const CONVERSATIONS: Script[] = [
 			{ from: 'zoe', picture: true },
 			{ from: 'ishita', text: 'Dealers keep asking about range. What can we print?' },
 			{ from: 'farid', text: 'The frames cleared customs and reach us on Tuesday.' },
-			{ from: 'yuki', text: '80 km in eco mode. We averaged 86 over twelve rides.', replyTo: 1, reactions: { '🔥': ['ishita'] } },
+			{ from: 'yuki', text: '80 km in eco mode. We averaged 86 over twelve rides.', replyTo: 2, reactions: { '🔥': ['ishita'] } },
 			{ from: 'kwame', text: '@Amara Nwosu could you sign off the box artwork by Thursday?' }
 		]
 	},

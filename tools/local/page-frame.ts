@@ -17,7 +17,7 @@ const STYLE = `
 	label, small { display: block; margin: 6px 0; text-align: left; font-size: 14px; }
 	label { font-weight: 600; }
 	[role='alert'] { color: var(--dangerText); }
-	input, .button { display: block; width: 100%; padding: 12px; border: 1px solid var(--border); border-radius: 8px; font: inherit; }
+	#password, .button { display: block; width: 100%; padding: 12px; border: 1px solid var(--border); border-radius: 8px; font: inherit; }
 	input { background: var(--backdrop); color: var(--strong); }
 	.button { margin-top: 20px; border: 0; background: var(--accent); color: var(--onAccent); font-weight: 600; text-decoration: none; cursor: pointer; }
 	.button:active { opacity: 0.8; }`;
