@@ -108,7 +108,7 @@ test('a long history is read, searched and answered', async ({ openPhone }) => {
 		await page.getByRole('searchbox').fill('会议');
 		await expect(page.getByTestId('match')).toHaveText(['会议']);
 		await page.getByRole('searchbox').fill('message 58');
-		await page.getByTestId('match').filter({ hasText: 'message 58' }).click();
+		await page.getByRole('button', { name: /message 58$/ }).click();
 		await restingTop(line(page, 'message 58'));
 		await expect(line(page, 'message 58')).toBeInViewport();
 		await goBack(page);
