@@ -1,4 +1,5 @@
 import { selectConversation, useAppSelector } from '@bim/state';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { HeaderProps } from '../../componentUI';
@@ -17,6 +18,7 @@ export function ConversationHeader({ conversationId, onBack }: { conversationId:
 	const navigation = useAppNavigation();
 	const showChats = useShowChats();
 	const today = useToday();
+	const subtitleId = useId();
 	const { openSheet } = useOverlay();
 	const { name, avatar, partner, presence } = useChatIdentity(conversationId);
 	const memberCount = useAppSelector((state) => selectConversation(state, conversationId)?.memberIds.length);
@@ -46,6 +48,7 @@ export function ConversationHeader({ conversationId, onBack }: { conversationId:
 			<Touchable
 				aria-label={t(isRoom ? 'conversation.openDetails' : 'people.openCard', { name })}
 				accessibilityHint={subtitle}
+				aria-describedby={subtitleId}
 				onPress={showDetails}
 				style={styles.identity}
 			>
@@ -55,7 +58,7 @@ export function ConversationHeader({ conversationId, onBack }: { conversationId:
 						{name}
 					</Text>
 					{!!subtitle && (
-						<Text variant="caption" tone={presence?.isOnline ? 'successText' : 'muted'} numberOfLines={1}>
+						<Text id={subtitleId} aria-hidden variant="caption" tone={presence?.isOnline ? 'successText' : 'muted'} numberOfLines={1}>
 							{subtitle}
 						</Text>
 					)}

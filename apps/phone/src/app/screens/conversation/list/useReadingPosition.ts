@@ -6,6 +6,8 @@ import { UNREAD_DIVIDER } from './timeline';
 
 const NEAR_END = 32;
 
+const contentHeightOf = (view: FlashListRef<TimelineEntry>) => view.getFirstItemOffset() + view.getChildContainerDimensions().height;
+
 /**
  * Knows whether the reader is at the end of the list, and keeps them there as rows arrive or grow and as the keyboard opens.
  * FlashList's own following goes by distance alone, and so lets go after a tall message. Here only a scroll upwards does.
@@ -32,14 +34,15 @@ export function useReadingPosition(list: RefObject<FlashListRef<TimelineEntry> |
 				const view = list.current;
 				if (!view) return;
 				const offset = view.getAbsoluteLastScrollOffset();
-				const below = view.getFirstItemOffset() + view.getChildContainerDimensions().height - offset - view.getWindowSize().height;
+				const below = contentHeightOf(view) - offset - view.getWindowSize().height;
 				if (below <= NEAR_END) noteAtEnd(!hasNewer);
 				else if (offset < last.current.offset) noteAtEnd(false);
 				last.current.offset = offset;
 				if (!last.current.hasReachedDivider) noteDivider(view);
 			},
 			keepToEnd() {
-				if (last.current.isAtEnd && !hasNewer) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+				const view = list.current;
+				if (view && last.current.isAtEnd && !hasNewer) view.scrollToOffset({ offset: contentHeightOf(view), animated: false });
 			}
 		};
 	}, [list, hasNewer]);
