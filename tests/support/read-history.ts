@@ -4,7 +4,7 @@ import { hash } from 'node:crypto';
 import { downloadFile } from './media';
 
 /** A conversation's keys, as the server hands them to this person now. */
-export async function keysOf(person, conversationId) {
+async function keysOf(person, conversationId) {
 	const { keys } = await person.call('conversation.keys', { conversationIds: [conversationId] });
 	const versions = keys[conversationId];
 	return { current: 0, at: (version) => versions[version] && nodeCipherKey(base64.decode(versions[version])) };

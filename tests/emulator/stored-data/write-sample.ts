@@ -1,4 +1,4 @@
-// Adds a sample of what this release stores. Run it with `npx tsx`. Samples are never rewritten, since later releases must open them all.
+// Adds a sample of what this release stores. Samples are never rewritten, since later releases must open them all.
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { withEmulators } from '../../../tools/emulators/throwaway';
 
