@@ -1,10 +1,18 @@
 import { connectInMemory, disconnect, reconnect } from '@bim/client';
-import { conversationOpened, createMessengerSession, selectConversationStatus, selectMessage, selectMessageIds } from '@bim/state';
+import {
+	conversationOpened,
+	createMessengerSession,
+	loadOlderMessages,
+	selectConversationStatus,
+	selectHasOlderMessages,
+	selectMessage,
+	selectMessageIds
+} from '@bim/state';
 import { onLog } from 'firebase/app';
 import { disableNetwork, getFirestore } from 'firebase/firestore';
 import { setMaxListeners } from 'node:events';
 import { setImmediate } from 'node:timers/promises';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { backend } from './backend';
 import { openFlakyLine } from './flaky-line';
 import { PASSWORD } from './mail';
@@ -51,6 +59,15 @@ class Messenger {
 	async open(conversationId) {
 		this.dispatch(conversationOpened(conversationId));
 		await this.sees(selectConversationStatus, conversationId).toBe('ready');
+	}
+
+	async scrollToStart(conversationId) {
+		while (this.select(selectHasOlderMessages, conversationId)) await this.dispatch(loadOlderMessages(conversationId));
+	}
+
+	/** Tries again, as a person would, when a reconnection cuts a fetch short. */
+	persistently(act) {
+		return vi.waitFor(act, { timeout: 30_000 });
 	}
 
 	async goOffline() {

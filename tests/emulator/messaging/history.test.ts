@@ -16,7 +16,6 @@ import {
 	selectCheckedInAt,
 	selectConversationStatus,
 	selectHasNewerMessages,
-	selectHasOlderMessages,
 	selectMessage,
 	selectMessageIds,
 	selectPinnedMessageIds,
@@ -36,10 +35,6 @@ beforeAll(async () => void ({ org, ada, ben } = await twoColleagues()));
 const aMinuteApart = (index, now) => now - DAY_MS + index * 60_000;
 const selectIsCaughtUp = ({ chats }, id) => id in chats.entities && chats.entities[id].tally.revision === chats.entities[id].conversation.revision;
 
-async function scrollToStart(phone, id) {
-	while (phone.select(selectHasOlderMessages, id)) await phone.dispatch(loadOlderMessages(id));
-}
-
 async function search(phone, query, { conversationId, onFindings, signal = new AbortController().signal } = {}) {
 	const reports = [];
 	const noteFindings = (findings) => reports.push(findings) && onFindings?.(findings);
@@ -55,7 +50,7 @@ it('pages by 50 through messages whose times tie, and shows changes to the oldes
 	expect(phone.select(selectMessageIds, id)).toHaveLength(50);
 	await phone.dispatch(loadOlderMessages(id));
 	expect(phone.select(selectMessageIds, id)).toHaveLength(100);
-	await scrollToStart(phone, id);
+	await phone.persistently(() => phone.scrollToStart(id));
 	expect(phone.select(selectMessageIds, id)).toEqual(ids.sort().toReversed());
 
 	const [oldest, next] = ids.map((messageId) => ({ conversationId: id, messageId }));
@@ -88,7 +83,7 @@ it('keeps the last 200 messages readable offline, and catches up after short and
 	await phone.goOffline();
 	await phone.restart();
 	await phone.open(id);
-	await expect(scrollToStart(phone, id)).rejects.toThrow();
+	await expect(phone.scrollToStart(id)).rejects.toThrow();
 	expect(phone.select(selectTexts, id)).toEqual(texts.slice(-200));
 
 	await ben.call('message.edit', { conversationId: id, messageId: ids[30], text: (texts[30] = 'edited meanwhile') });
@@ -104,7 +99,7 @@ it('keeps the last 200 messages readable offline, and catches up after short and
 	await seedMessages(org, id, ben, texts.slice(-410), (index, now) => now + index);
 	phone.goOnline();
 	await phone.sees(selectTexts, id).toContain('much later 410');
-	await scrollToStart(phone, id);
+	await phone.persistently(() => phone.scrollToStart(id));
 	expect(phone.select(selectTexts, id)).toEqual(texts);
 });
 

@@ -6,7 +6,8 @@ import { CONVERSATIONS, DEVICES, World } from './world';
 /** `BIM_MODEL_MESSAGES=10000` makes this the long run. */
 const MESSAGES = Number(process.env.BIM_MODEL_MESSAGES ?? 40);
 const FIRST_SEED = Number(process.env.BIM_MODEL_SEED ?? 1);
-const [STORIES_AT_ONCE, LONGEST_BURST] = process.env.BIM_MODEL_MESSAGES ? [2, 30] : [1, 5];
+const IS_LONG_RUN = 'BIM_MODEL_MESSAGES' in process.env;
+const [STORIES_AT_ONCE, LONGEST_BURST] = IS_LONG_RUN ? [3, 30] : [1, 5];
 
 const device = fc.nat(DEVICES - 1);
 const conversation = fc.nat(CONVERSATIONS - 1);
@@ -27,33 +28,30 @@ const anyStep = fc.oneof(
 );
 const stretch = fc.array(anyStep, { minLength: 30, maxLength: 45 });
 
-it(
-	'loses, doubles and reorders nothing, and keeps every badge right, on a bad network',
-	{ timeout: 180_000 + MESSAGES * 1000 },
-	async ({ annotate }) => {
-		const totals = { messages: 0, cancelled: 0, failed: 0, faults: 0, offlineSpells: 0, restarts: 0, checks: 0 };
+it('loses, doubles and reorders nothing, and keeps every badge right, on a bad network', { timeout: 180_000 + MESSAGES * 1000 }, async () => {
+	const totals = { messages: 0, checkedMessages: 0, cancelled: 0, failed: 0, faults: 0, offlineSpells: 0, restarts: 0, checks: 0 };
 
-		const holdsThrough = fc.asyncProperty(fc.noBias(fc.tuple(stretch, stretch)), async (stretches) => {
-			const world = await World.create(totals);
-			try {
-				for (const steps of stretches) {
-					for (const [name, ...args] of steps) await world[name](...args);
-					await world.settleAndCheck();
-				}
-			} finally {
-				await world.close();
-				// The emulator's queries slow down with every message that it holds.
-				await firestore().recursiveDelete(world.org.conversations);
+	const holdsThrough = fc.asyncProperty(fc.noBias(fc.tuple(stretch, stretch)), async (stretches) => {
+		const world = await World.create(totals);
+		try {
+			for (const steps of stretches) {
+				for (const [name, ...args] of steps) await world[name](...args);
+				await world.settleAndCheck();
 			}
-		});
-		// A story depends on timing as well as on its steps, so shrinking one would mislead.
-		let seed = FIRST_SEED;
-		async function playStories() {
-			while (totals.messages < MESSAGES) await fc.assert(holdsThrough, { seed: seed++, numRuns: 1, endOnFailure: true });
+			totals.checkedMessages += world.written.length;
+			if (IS_LONG_RUN) process.stdout.write(`${JSON.stringify(totals)}\n`);
+		} finally {
+			await world.close();
+			// The emulator's queries slow down with every message that it holds.
+			await firestore().recursiveDelete(world.org.conversations);
 		}
-		await Promise.all(Array.from({ length: STORIES_AT_ONCE }, playStories));
-
-		await annotate(JSON.stringify(totals));
-		expect(Math.min(totals.faults, totals.offlineSpells, totals.restarts)).toBeGreaterThan(0);
+	});
+	// A story depends on timing as well as on its steps, so shrinking one would mislead.
+	let seed = FIRST_SEED;
+	async function playStories() {
+		while (totals.messages < MESSAGES) await fc.assert(holdsThrough, { seed: seed++, numRuns: 1, endOnFailure: true });
 	}
-);
+	await Promise.all(Array.from({ length: STORIES_AT_ONCE }, playStories));
+
+	expect(Math.min(totals.faults, totals.offlineSpells, totals.restarts)).toBeGreaterThan(0);
+});

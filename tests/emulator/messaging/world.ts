@@ -3,12 +3,10 @@ import {
 	cancelMessage,
 	conversationClosed,
 	conversationOpened,
-	loadOlderMessages,
 	markChatRead,
 	retryMessage,
 	selectChatPreview,
 	selectConversation,
-	selectHasOlderMessages,
 	selectNewestIncomingAt,
 	selectUnreadCount,
 	selectViewIds
@@ -154,7 +152,7 @@ export class World {
 		}));
 		await phone.sees((state) => selectChatPreview(state, conversationId)?.text).toBe(rows.at(-1)?.body?.text);
 		await phone.open(conversationId);
-		while (phone.select(selectHasOlderMessages, conversationId)) await phone.dispatch(loadOlderMessages(conversationId));
+		await phone.persistently(() => phone.scrollToStart(conversationId));
 		await phone.sees(selectRows, conversationId).toMatchObject(rows);
 		phone.dispatch(conversationClosed(conversationId));
 	}
