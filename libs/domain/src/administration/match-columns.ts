@@ -1,3 +1,4 @@
+import { mailboxIn } from './mailbox';
 import type { ColumnMapping, MemberColumn } from './member-columns';
 import {
 	BARE_NAME_HEADERS,
@@ -5,6 +6,7 @@ import {
 	headerKey,
 	isPasswordHeader,
 	LOGIN_HEADERS,
+	LOOSE_NAME_HEADERS,
 	MEMBER_COLUMNS,
 	STATUS_HEADERS,
 	VENDOR_HEADERS
@@ -30,6 +32,8 @@ const LABELS = {
 	role: 'role'
 };
 
+const hasNameColumn = ({ displayName, firstName, lastName }: ColumnSources) => [...displayName, ...firstName, ...lastName].length > 0;
+
 function holdsOurRoles({ headers, rows }: Table, index: number): boolean {
 	if (headers.some((header) => VENDOR_HEADERS.includes(headerKey(header)) || /^(user|profile)\.|\[required\]/i.test(header))) return false;
 	const roles = rows.map(({ cells }) => cells[index] ?? '').filter(Boolean);
@@ -54,7 +58,8 @@ function recognise(table: Table): ColumnMatch {
 		return ranks.flat();
 	}
 
-	const logins = columnsNamed(LOGIN_HEADERS).filter((index) => table.rows.some(({ cells }) => cells[index]?.includes('@')));
+	const holding = (pattern: RegExp) => (index: number) => table.rows.some(({ cells }) => pattern.test(cells[index] ?? ''));
+	const logins = columnsNamed(LOGIN_HEADERS).filter(holding(/@/));
 	const [role] = ranked('role');
 	const isOurRole = role !== undefined && holdsOurRoles(table, role);
 	const sources: ColumnSources = {
@@ -74,17 +79,19 @@ function recognise(table: Table): ColumnMatch {
 		sources.lastName = [name];
 		sources.displayName = [];
 	}
+	if (!hasNameColumn(sources)) sources.displayName = columnsNamed(LOOSE_NAME_HEADERS).filter(holding(/\p{L} \p{L}/u));
 	return { sources, foreignRole: isOurRole ? undefined : role, problem };
 }
 
-function gapIn({ headers }: Table, sources: ColumnSources): string | null {
+function gapIn({ headers, rows }: Table, sources: ColumnSources): string | null {
 	for (const index of Object.values(sources).flat()) {
 		const header = headers[index];
 		if (header === undefined) return `This file has no column ${index + 1}.`;
 		if (isPasswordHeader(header)) return `The column "${header}" holds passwords, which are never imported.`;
 	}
-	if (sources.email.length === 0) return 'No column is named as the e-mail address. Choose the one that holds it.';
-	const hasName = [sources.displayName, sources.firstName, sources.lastName].some((indexes) => indexes.length > 0);
+	const [email] = sources.email;
+	if (email === undefined) return 'No column is named as the e-mail address. Choose the one that holds it.';
+	const hasName = hasNameColumn(sources) || rows.some(({ cells }) => mailboxIn(cells[email] ?? '').name);
 	return hasName ? null : "No column is named as the person's name. Choose the one that holds it.";
 }
 

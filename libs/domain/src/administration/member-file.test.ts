@@ -26,6 +26,7 @@ describe('the way a file was saved changes nothing', () => {
 		['a header on every page', 'Name,Email,Department\nAna Ruiz,ana@example.com,Sales\nName,Email,Department'],
 		['separators after the last cell', 'Name,Email,Department\nAna Ruiz,ana@example.com,Sales,,'],
 		['an address pasted from a mail program', 'Name,Email,Department\nAna\u00a0Ruiz,Ana Ruiz <Ana@example.com>,Sales'],
+		['a name only beside the address', 'Email,Department\n"""Ana Ruiz"" <ana@example.com>",Sales'],
 		['German headers', 'Name;Vorname;E-Mail-Adresse;Abteilung\nRuiz;Ana;ana@example.com;Sales']
 	])('%s', (_, text) => {
 		expect(read(text).rows).toMatchObject([ANA]);
@@ -49,13 +50,50 @@ describe("other products' lists", () => {
 			"Entra's bulk template",
 			'version:v1.0\nName [displayName] Required,User name [userPrincipalName] Required,Initial password [passwordProfile] Required,Block sign in (Yes/No) [accountEnabled] Required,Department [department]',
 			'Ana Ruiz,ana@example.com,hunter2,No,Sales',
-			['Bo,bo@example.com,hunter2,Yes,']
+			['Bo,bo@example.com,hunter2,Yes,', 'Example: Cy Dorn, cy@example.org, hunter2, No']
 		],
 		[
 			"Okta's report",
 			'user.id,user.status,user.login,user.firstName,user.lastName,user.email,user.department,role',
 			'1,ACTIVE,aruiz,Ana,Ruiz,ana@example.com,Sales,admin',
 			['2,DEPROVISIONED,bdahl,Bo,Dahl,bo@example.com,,']
+		],
+		[
+			"Entra's template with examples in its headers",
+			'Name (example: Cy Dorn) [displayName] *,User name (example: cy@example.org) [userPrincipalName] *,Department [department]',
+			'Ana Ruiz,ana@example.com,Sales',
+			[]
+		],
+		[
+			"Exchange's mailboxes",
+			'Display name,Email address,Department,Recipient type',
+			'Ana Ruiz,ana@example.com,Sales,UserMailbox',
+			['Info,info@example.com,,SharedMailbox']
+		],
+		[
+			"Google's directory fields",
+			'primaryEmail,name.givenName,name.familyName,suspended,isAdmin,organizations.0.department',
+			'ana@example.com,Ana,Ruiz,False,True,Sales',
+			['bo@example.com,Bo,Dahl,True,False,']
+		],
+		["Okta's password report", 'User,Login,Status,Department', 'Ana Ruiz,ana@example.com,ACTIVE,Sales', ['Bo Dahl,bo@example.com,SUSPENDED,']],
+		[
+			'a report with surnames first',
+			'Employee #,"Last name, First name",Preferred Name,Work Email,Department,Termination Date',
+			'7,"Ruiz, Ana",Ani,ana@example.com,Sales,2999-01-31',
+			['8,"Dahl, Bo",,bo@example.com,,2020-01-31']
+		],
+		[
+			'a report of workers, with a total',
+			'Employee ID,Worker,Email - Primary Work,Department,Active Status',
+			'7,Ana Ruiz,ana@example.com,Sales,Yes',
+			['8,Bo Dahl,bo@example.com,,No', 'Total,2,,,']
+		],
+		[
+			'a German report with legal names',
+			'Vorname (bürgerlich);Nachname (bürgerlich);E-Mail;Abteilung;Status',
+			'Ana;Ruiz;ana@example.com;Sales;Aktiv',
+			['Bo;Dahl;bo@example.com;;Inaktiv']
 		],
 		[
 			'an HR report',
@@ -78,6 +116,12 @@ describe("other products' lists", () => {
 
 	it('never falls back to a private address', () => {
 		expect(read('Name,Work email,Email\nAna,,home@example.org').rows).toMatchObject([{ outcome: 'error' }]);
+	});
+
+	it('lets no password out of a row whose cells have shifted', () => {
+		const { rows } = read('Email,Name,Password,Department\nana@example.com,Ana Ruiz,swordfish,Sales\nzoe@example.com,Lenoir, Zoë,hunter2,');
+		expect(rows).toMatchObject([ANA, { outcome: 'error', email: 'zoe@example.com' }]);
+		expect(JSON.stringify(rows)).not.toContain('hunter2');
 	});
 
 	it('lets no password out, even when its column is chosen', () => {

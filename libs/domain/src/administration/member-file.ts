@@ -2,12 +2,14 @@ import * as z from 'zod';
 import type { ImportRow } from '../actions/imports';
 import { roleField } from '../actions/members';
 import { departmentNameField, displayNameField, emailField } from '../fields';
+import { mailboxIn } from './mailbox';
 import type { ColumnMatch, ColumnSources } from './match-columns';
 import { matchColumns } from './match-columns';
 import type { ColumnMapping } from './member-columns';
-import { headerKey, isPasswordHeader, STATUS_HEADERS } from './member-columns';
+import { headerKey, isPasswordHeader, SURNAME_FIRST_HEADERS } from './member-columns';
 import type { Table, TableRow } from './read-table';
 import { readTable } from './read-table';
+import { skipReasonsOf } from './skipped-rows';
 import { departmentKey } from './tidy-text';
 
 export interface MemberFileRow extends ImportRow {
@@ -24,11 +26,6 @@ export interface MemberFile {
 	rows: MemberFileRow[];
 }
 
-const NOT_A_COLLEAGUE =
-	/\b(suspended|deactivated|deprovisioned|disabled|inactive|not active|archived|deleted|removed|blocked|terminated|retired|resigned|former|left|leaver|guest|bot)\b/i;
-const YES = /^(true|yes|y|1|wahr|ja|vrai|oui)$/i;
-const NO = /^(false|no|n|0|falsch|nein|faux|non)$/i;
-
 const details = z.object({
 	email: emailField,
 	displayName: displayNameField,
@@ -38,38 +35,42 @@ const details = z.object({
 
 export const repeatedAddress = (firstLine: number) => `This address is also on line ${firstLine}.`;
 
-function excludes(key: string, value: string): boolean {
-	if (STATUS_HEADERS.trueWhenInactive.includes(key)) return YES.test(value);
-	if (STATUS_HEADERS.filledWhenInactive.includes(key)) return /[1-9]/.test(value);
-	return NO.test(value) || NOT_A_COLLEAGUE.test(value);
-}
-
-function detailsOf(cells: string[], sources: ColumnSources) {
-	const cell = (indexes: number[]) => indexes.map((index) => cells[index]).find(Boolean) ?? '';
+function detailsOf(cells: string[], sources: ColumnSources, keys: string[]) {
+	const turned = (index: number) =>
+		SURNAME_FIRST_HEADERS.includes(keys[index] ?? '') ? cells[index]?.replace(/^([^,]+), ?(.+)$/, '$2 $1') : cells[index];
+	const cell = (indexes: number[]) => indexes.map(turned).find(Boolean) ?? '';
 	const [first, last] = [cell(sources.firstName), cell(sources.lastName)];
-	const address = cell(sources.email);
+	const { email, name } = mailboxIn(cell(sources.email));
 	return {
-		// Mail programs and spreadsheets' links give "Name <address>" and "mailto:address".
-		email: (/<([^<>]+)>$/.exec(address)?.[1] ?? address).toLowerCase().replace(/^mailto:/, ''),
-		displayName: cell(sources.displayName) || (last.startsWith(`${first} `) ? last : `${first} ${last}`.trim()),
+		email,
+		displayName: cell(sources.displayName) || (last.startsWith(`${first} `) ? last : `${first} ${last}`.trim()) || name,
 		department: cell(sources.department) || null,
 		role: cell(sources.role).toLowerCase() || null
 	};
 }
 
-function rowReader({ headers }: Table, { sources, foreignRole = -1 }: ColumnMatch) {
-	const statusColumns = sources.status.map((index) => ({ index, key: headerKey(headers[index] ?? '') }));
+/** Empty cells past the last column do no harm, unless a stray separator may have pushed a password into the next column. */
+function mostCellsIn({ headers, rows }: Table): number {
+	if (!headers.some(isPasswordHeader)) return Infinity;
+	const narrowest = rows.reduce((fewest, { cells }) => Math.min(fewest, cells.length), Infinity);
+	return Math.max(headers.length, narrowest);
+}
+
+function rowReader(table: Table, { sources, foreignRole = -1 }: ColumnMatch) {
+	const keys = table.headers.map(headerKey);
+	const mostCells = mostCellsIn(table);
+	const skipReasonOf = skipReasonsOf(table.headers, sources);
 
 	return ({ line, cells }: TableRow): MemberFileRow => {
-		const typed = detailsOf(cells, sources);
+		const typed = detailsOf(cells, sources, keys);
 		const leftOut = (outcome: 'skip' | 'error', reason: string) => ({ line, ...typed, role: null, outcome, reason });
 
-		if (cells.slice(headers.length).some(Boolean)) {
-			return leftOut('error', 'This row has more cells than the header. Put quotation marks around text that holds the separator.');
+		if (cells.length > mostCells || cells.slice(keys.length).some(Boolean)) {
+			const reason = 'This row has more cells than the header. Put quotation marks around text that holds the separator.';
+			return { ...leftOut('error', reason), email: emailField.safeParse(typed.email).data ?? '', displayName: '', department: null };
 		}
-		const status = statusColumns.find(({ index, key }) => excludes(key, cells[index] ?? ''));
-		if (status) return leftOut('skip', `Not an active colleague: "${headers[status.index]}" is "${cells[status.index]}".`);
-		if (sources.email.some((index) => /#EXT#/i.test(cells[index] ?? ''))) return leftOut('skip', 'This is a guest from another organisation.');
+		const skipReason = skipReasonOf(cells);
+		if (skipReason) return leftOut('skip', skipReason);
 
 		const checked = details.safeParse(typed);
 		if (!checked.success) return leftOut('error', checked.error.issues.map(({ message }) => message).join(' '));

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { LIMITS } from '../limits';
 import { Refusal } from '../refusal';
+import { mailboxIn } from './mailbox';
 import { isKnownHeader } from './member-columns';
 import { tidyText } from './tidy-text';
 
@@ -19,7 +20,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const OPENING_LINES = 50;
 
 const unreadable = (message: string) => new Refusal('invalid', message, 'file');
-const holdsAddress = ({ cells }: TableRow) => cells.some((cell) => /^[^\s@]+@[^\s@]+$/.test(cell));
+const holdsAddress = ({ cells }: TableRow) => cells.some((cell) => /^[^\s@]+@[^\s@]+$/.test(mailboxIn(cell).email));
 
 function textOf(bytes: Uint8Array): string {
 	if (bytes.length > LIMITS.importFileBytes) throw unreadable(`A member file can be at most ${LIMITS.importFileBytes / 2 ** 20} MB. Split it up.`);
