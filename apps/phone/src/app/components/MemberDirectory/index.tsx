@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { EmptyState, ErrorState, SearchBox, SkeletonRows, Text } from '../../componentUI';
+import { ListCell } from '../ListCell';
 import { ChosenMembers } from './ChosenMembers';
 import { DirectoryRow } from './DirectoryRow';
 import { useStyles } from './styles';
@@ -74,6 +75,7 @@ export function MemberDirectory({ onPick, selectedIds, excludedIds, header, auto
 			<FlashList
 				data={entries}
 				renderItem={renderEntry}
+				CellRendererComponent={ListCell}
 				keyExtractor={(entry) => entry.id}
 				getItemType={(entry) => ('headingOf' in entry ? 'heading' : 'member')}
 				ListHeaderComponent={header}

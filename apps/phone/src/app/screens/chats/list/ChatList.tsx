@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { ListCell } from '../../../components/ListCell';
 import { EmptyState, SkeletonRows } from '../../../componentUI';
 import { useToday } from '../../conversation/text/useToday';
 import type { ChatRowActions } from './ChatRow';
@@ -69,6 +70,7 @@ export function ChatList({ query, openId, header, whenEmpty, onPick, onOptions }
 		<FlashList
 			data={ids}
 			renderItem={renderChat}
+			CellRendererComponent={ListCell}
 			keyExtractor={(id) => id}
 			ListHeaderComponent={header}
 			ListFooterComponent={hasMore ? <SkeletonRows count={1} /> : null}

@@ -15,6 +15,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Platform, View } from 'react-native';
+import { ListCell } from '../../../components/ListCell';
 import { RestWhileCovered } from '../../../components/RestWhileCovered';
 import { JumpToLatest, JumpToUnread } from './JumpButtons';
 import { PagingEdge } from './PagingEdge';
@@ -97,6 +98,7 @@ export function TimelineList({ conversationId, landingKey, onJump }: Props) {
 						aria-label={i18n.t('chat:conversation.messages')}
 						data={entries}
 						renderItem={renderEntry}
+						CellRendererComponent={ListCell}
 						keyExtractor={keyOf}
 						getItemType={kindOf}
 						drawDistance={250}

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ListCell } from '../../../components/ListCell';
 import { EmptyState, IconButton, Screen, SkeletonRows, Text } from '../../../componentUI';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useMessageActions } from '../actions/message-actions';
@@ -55,6 +56,7 @@ export function PinnedMessagesScreen({ route }: ScreenProps<'PinnedMessages'>) {
 			<View style={styles.column}>
 				<FlashList
 					data={latestFirst}
+					CellRendererComponent={ListCell}
 					keyExtractor={(id) => id}
 					renderItem={({ item }) => <Pin conversationId={conversationId} messageId={item} />}
 				/>

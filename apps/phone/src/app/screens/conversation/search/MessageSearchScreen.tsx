@@ -5,6 +5,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
+import { ListCell } from '../../../components/ListCell';
 import { EmptyState, Screen, SearchBox, SkeletonRows } from '../../../componentUI';
 import type { ScreenProps } from '../../../navigation/routes';
 import { excerptOf } from './excerpt';
@@ -56,6 +57,7 @@ export function MessageSearchScreen({ route: { params } }: ScreenProps<'MessageS
 			<FlashList
 				key={words}
 				data={search.hits}
+				CellRendererComponent={ListCell}
 				keyExtractor={({ message }) => `${message.conversationId}/${message.id}`}
 				renderItem={({ item }) => <HitRow message={item.message} words={words} namesConversation={isEverywhere} />}
 				maintainVisibleContentPosition={STAY_AT_TOP}
