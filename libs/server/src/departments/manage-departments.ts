@@ -7,10 +7,11 @@ import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
 import type { Actor, Handler } from '../core/subject';
 import { PRESENT_STATUSES, stageMemberChange } from '../members/member-documents';
+import { fittingOneWrite } from '../members/search-keys';
 import { departmentByName, requireDepartment, requireRoomForDepartment, stageDepartment } from './choose-department';
 
 const COUNTS_AT_ONCE = 25;
-const MOVES_PER_WRITE = 400;
+const MOVES_PER_WRITE = 40;
 
 export const listDepartments: Handler<'department.list'> = async ({ org }) => {
 	const { docs } = await org.departments.orderBy('nameKey').limit(LIMITS.departments).get();
@@ -58,10 +59,12 @@ export async function dissolveDepartment(actor: Actor, action: 'department.merge
 			const { name } = await accessDepartment(transaction, org, id);
 			const into = targetId && (await requireDepartment(transaction, org, targetId, targetField)).name;
 			const { docs } = await transaction.get(org.members.where('departmentId', '==', id).limit(MOVES_PER_WRITE));
-			for (const doc of docs) stageMemberChange(transaction, org, doc.id, doc.data(), { departmentId: targetId });
+			// A move rewrites half of a member's index entries, which weighs as much as adding them all.
+			const movers = fittingOneWrite(docs, (doc) => doc.data().searchKeys.length);
+			for (const doc of movers) stageMemberChange(transaction, org, doc.id, doc.data(), { departmentId: targetId });
 
-			const moved = movedBefore + docs.filter((doc) => doc.data().status !== 'removed').length;
-			const isEmptied = docs.length < MOVES_PER_WRITE;
+			const moved = movedBefore + movers.filter((doc) => doc.data().status !== 'removed').length;
+			const isEmptied = docs.length < MOVES_PER_WRITE && movers.length === docs.length;
 			if (isEmptied) {
 				transaction.delete(org.departments.doc(id));
 				stageAudit(transaction, actor, action, id, { name, moved, into, before: { name }, after: null });

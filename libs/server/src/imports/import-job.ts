@@ -5,13 +5,13 @@ import { firestore } from '../core/firebase';
 import type { Collection, Org, Ref } from '../core/org';
 import { readAll } from '../core/read-all';
 import type { JobKind, RunningJob } from '../jobs/job';
-import { jobsOf } from '../jobs/job';
+import { addCounts, jobsOf } from '../jobs/job';
 import { admitAll } from '../members/admit';
 import { memberRecordsOf } from '../members/member-documents';
 import type { MarkedRow } from './plan';
 import { outcomeOf, planImport } from './plan';
 import type { AddedRow } from './stage-plan';
-import { stagePlan } from './stage-plan';
+import { cutToOneWrite, stagePlan } from './stage-plan';
 
 interface ImportCursor {
 	batch: number;
@@ -26,34 +26,51 @@ interface Applied {
 	errors: ImportRowOutcome[];
 }
 
-/** `jobs/{jobId}/batches/{n}`: the rows of one step, until its result replaces them. */
+/** `jobs/{jobId}/batches/{n}`: the rows of one step that still wait, and the result of the others. */
 interface BatchDoc {
 	rows?: MarkedRow[];
 	applied?: Applied;
 	uninvited?: ImportRowOutcome[];
 }
 
+const NOTHING_APPLIED: Applied = { counts: {}, added: [], errors: [] };
+
 export const batchesOf = (org: Org, jobId: string) => jobsOf(org).doc(jobId).collection('batches') as Collection<BatchDoc>;
 
-/** Null when whoever started the import is no longer an active admin. */
-function applyOnce(job: RunningJob<ImportCursor>, batchRef: Ref<BatchDoc>): Promise<Applied | null> {
+/** Applies as many of a batch's rows as one write holds. Null when whoever started the import is no longer an active admin. */
+function applySome(job: RunningJob<ImportCursor>, batchRef: Ref<BatchDoc>) {
 	return firestore().runTransaction(async (transaction) => {
 		const batch = (await transaction.get(batchRef)).data();
-		if (batch?.applied) return batch.applied;
-		if (!batch?.rows) throw new Error('A batch of the import is missing.');
-		const importer = (await transaction.get(job.org.members.doc(job.actorId))).data();
-		if (importer?.role !== 'admin' || importer.status !== 'active') return null;
+		if (!batch) throw new Error('A batch of the import is missing.');
+		const { rows = [], applied = NOTHING_APPLIED } = batch;
+		if (rows.length === 0) return { rows, applied };
+		if (!batch.applied) {
+			const importer = (await transaction.get(job.org.members.doc(job.actorId))).data();
+			if (importer?.role !== 'admin' || importer.status !== 'active') return null;
+		}
 
-		const plan = await planImport(transaction, job, batch.rows);
+		const plan = cutToOneWrite(await planImport(transaction, job, rows));
 		const outcomes = plan.rows.map(outcomeOf);
-		const applied: Applied = {
-			counts: countBy(outcomes, ({ outcome }) => outcome),
-			added: stagePlan(transaction, job, plan, job.id),
-			errors: outcomes.filter(({ outcome }) => outcome === 'error')
+		const progress = {
+			rows: rows.slice(plan.rows.length),
+			applied: {
+				counts: addCounts(
+					applied.counts,
+					countBy(outcomes, ({ outcome }) => outcome)
+				),
+				added: [...applied.added, ...stagePlan(transaction, job, plan, job.id)],
+				errors: [...applied.errors, ...outcomes.filter(({ outcome }) => outcome === 'error')]
+			}
 		};
-		transaction.set(batchRef, { applied });
-		return applied;
+		transaction.set(batchRef, progress);
+		return progress;
 	});
+}
+
+async function applyOnce(job: RunningJob<ImportCursor>, batchRef: Ref<BatchDoc>): Promise<Applied | undefined> {
+	let progress = await applySome(job, batchRef);
+	while (progress?.rows.length) progress = await applySome(job, batchRef);
+	return progress?.applied;
 }
 
 /** Gives the rows whose account or mail failed. Those whom an earlier try of the step has mailed are left alone. */

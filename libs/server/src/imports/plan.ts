@@ -30,6 +30,8 @@ export interface Plan {
 	departments: Map<string, NamedDepartment>;
 }
 
+export const isWritten = ({ outcome }: Verdict) => outcome === 'add' || outcome === 'update';
+
 export const outcomeOf = ({ row: { line, email }, verdict }: PlannedRow): ImportRowOutcome => ({ line, email, ...verdict });
 
 export function markRepeats(rows: ImportRow[]): MarkedRow[] {
@@ -76,8 +78,7 @@ export async function planImport(transaction: Transaction, { org, actorId }: Act
 
 	const departmentKeys = new Set(departments.keys());
 	function withinDepartmentLimit({ department }: MarkedRow, verdict: Verdict): Verdict {
-		const isWritten = verdict.outcome === 'add' || verdict.outcome === 'update';
-		if (!isWritten || !department || departmentKeys.has(departmentKey(department))) return verdict;
+		if (!isWritten(verdict) || !department || departmentKeys.has(departmentKey(department))) return verdict;
 		if (departmentKeys.size >= LIMITS.departments) return { outcome: 'error', reason: TOO_MANY_DEPARTMENTS };
 		departmentKeys.add(departmentKey(department));
 		return verdict;

@@ -5,11 +5,20 @@ import type { NamedDepartment } from '../departments/choose-department';
 import { stageDepartment } from '../departments/choose-department';
 import { stageAddition } from '../members/add';
 import type { Entrant } from '../members/admit';
+import { fittingOneWrite, memberSearchKeys } from '../members/search-keys';
 import { stageEdit } from '../members/update';
 import type { Plan } from './plan';
+import { isWritten } from './plan';
 
 export interface AddedRow extends Entrant {
 	line: number;
+}
+
+export function cutToOneWrite(plan: Plan): Plan {
+	const rows = fittingOneWrite(plan.rows, ({ row, verdict, existing }) =>
+		isWritten(verdict) ? memberSearchKeys(row).length + (existing?.member.searchKeys.length ?? 0) : 0
+	);
+	return { ...plan, rows };
 }
 
 /** Stages a plan's additions and updates, and the departments that they need. Gives who was added. */
@@ -23,7 +32,7 @@ export function stagePlan(writer: Writer, actor: Actor, plan: Plan, importId: st
 
 	const added: AddedRow[] = [];
 	for (const { row, verdict, account, existing } of plan.rows) {
-		if (verdict.outcome === 'skip' || verdict.outcome === 'error') continue;
+		if (!isWritten(verdict)) continue;
 		const { line, email, displayName, role } = row;
 		const department = row.department === null ? null : departmentNamed(row.department);
 

@@ -1,4 +1,5 @@
 import type { JobView, StoredTime } from '@bim/domain';
+import { mergeWith } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { Org, Writer } from '../core/org';
 
@@ -36,6 +37,9 @@ export interface JobKind<Cursor = unknown> {
 	/** Does a bounded piece of work. A runner can die before the result is saved, so a step must be safe to repeat. */
 	step(job: RunningJob<Cursor>): Promise<StepResult<Cursor>>;
 }
+
+export const addCounts = (counts: JobDoc['counts'], counted: JobDoc['counts']) =>
+	mergeWith({ ...counts }, counted, (sum: number | undefined, added: number) => (sum ?? 0) + added);
 
 export const jobsOf = <Cursor = unknown>(org: Org) => org.collection<JobDoc<Cursor>>('jobs');
 

@@ -1,11 +1,11 @@
 import { MINUTE_MS, Refusal, SECOND_MS } from '@bim/domain';
-import { delay, mergeWith } from 'es-toolkit';
+import { delay } from 'es-toolkit';
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { hasCode } from '../core/firebase';
 import { logFailure } from '../core/log';
 import type { Org } from '../core/org';
 import type { JobDoc, JobKind, RunningJob } from './job';
-import { jobsOf } from './job';
+import { addCounts, jobsOf } from './job';
 
 /** The longest that any function runs. A step must be far shorter. */
 export const LONGEST_FUNCTION_MS = 5 * MINUTE_MS;
@@ -19,9 +19,6 @@ interface Progress {
 	change: Partial<JobDoc>;
 	waitMs: number;
 }
-
-const addCounts = (counts: JobDoc['counts'], counted: JobDoc['counts']) =>
-	mergeWith({ ...counts }, counted, (sum: number | undefined, added: number) => (sum ?? 0) + added);
 
 async function takeStep(kind: JobKind, job: RunningJob<unknown>, failures: number): Promise<Progress> {
 	try {

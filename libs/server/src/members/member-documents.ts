@@ -1,7 +1,8 @@
 import type { EmailChangeDoc, MemberDoc, StoredTime } from '@bim/domain';
-import { foldText, MEMBER_STATUSES, searchKeysOf } from '@bim/domain';
+import { foldText, MEMBER_STATUSES } from '@bim/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Org, Writer } from '../core/org';
+import { memberSearchKeys } from './search-keys';
 
 /** `memberRecords/{memberId}`: what only admins may know of a member. Every member but the bot has one. */
 export interface MemberRecordDoc {
@@ -22,7 +23,7 @@ export const emailChangesOf = (org: Org) => org.collection<EmailChangeDoc>('emai
 
 const lookupFields = ({ displayName, email }: Pick<MemberDoc, 'displayName' | 'email'>) => ({
 	sortName: foldText(displayName),
-	searchKeys: searchKeysOf(displayName, email)
+	searchKeys: memberSearchKeys({ displayName, email })
 });
 
 export function stageNewMember(writer: Writer, org: Org, memberId: string, member: NewMember): void {
