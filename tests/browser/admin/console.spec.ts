@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { sumBy } from 'es-toolkit';
+import { delay, sumBy } from 'es-toolkit';
 import { gzipSync } from 'node:zlib';
 import { addColleague, newEmail, newOrganisation } from '../../support/people';
 import { expect, submitSignIn, test } from '../support/fixtures';
@@ -113,6 +113,13 @@ test('the member list keeps its filters in the address, and works by keyboard an
 		await page.reload();
 		await expect(names).toHaveText(['Ben Ito', 'Bea Lund']);
 		await expect(page.getByRole('searchbox')).toHaveValue('be');
+	});
+
+	await test.step('a member clicked in the middle of a search opens, even if their page is slow to load', async () => {
+		await page.route('**/MemberPage-*.js', (route) => delay(600).then(() => route.continue()));
+		await page.getByRole('searchbox').fill('ben');
+		await names.first().click();
+		await admin.sees('Audit trail');
 	});
 
 	await test.step('suspending everyone spares the last admin, and says so', async () => {

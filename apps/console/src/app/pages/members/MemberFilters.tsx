@@ -22,8 +22,9 @@ export function MemberFilters() {
 		searchSoon(text);
 	}
 
+	// A search that reached the address after a click on a member would call off the way to their page.
 	return (
-		<div role="search" className="grid gap-2 sm:grid-cols-2 xl:grid-cols-[2fr_1fr_1fr_1fr]">
+		<div role="search" onBlur={searchSoon.flush} className="grid gap-2 sm:grid-cols-2 xl:grid-cols-[2fr_1fr_1fr_1fr]">
 			<SearchBox label={t('members.search')} value={typed ?? search} onChange={type} />
 			{memberFacets(desk).map(({ name, label, options }) => (
 				<Select
