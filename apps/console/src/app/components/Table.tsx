@@ -31,7 +31,7 @@ interface TableProps<Row> {
 
 export function Table<Row>({ label, columns, rows, keyOf, isStale }: TableProps<Row>) {
 	const cellLook = ({ shownFrom, isControl, isMain }: Column<Row>) =>
-		clsx(isControl ? 'w-px px-1' : 'px-2 py-2.5 sm:px-4', isMain && 'md:w-2/5', shownFrom && SHOWN_FROM[shownFrom]);
+		clsx(isControl ? 'w-px px-1' : 'px-2 py-2.5 sm:px-4', isMain && 'md:w-1/3', shownFrom && SHOWN_FROM[shownFrom]);
 	return (
 		<table aria-label={label} aria-busy={isStale} className="w-full text-left transition-opacity aria-busy:opacity-60">
 			<thead className="bg-tint">
