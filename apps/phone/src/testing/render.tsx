@@ -19,7 +19,7 @@ const account = {
 };
 
 /** A store for Maya, whose member id is `me`. `state` is merged over it, and `services` (such as `call` or `platform`) reach its thunks. */
-export const signedInStore = ({ state = {}, ...services } = {}) => createTestStore(toMerged({ account }, state), services);
+const signedInStore = ({ state = {}, ...services } = {}) => createTestStore(toMerged({ account }, state), services);
 
 export const renderInFrame = (element, session) =>
 	render(
