@@ -1,5 +1,6 @@
 import { LIMITS, participantId, toLoaded } from '@bim/domain';
 import { firestore } from '@bim/server';
+import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
 import { openMessage } from '../../../libs/server/src/messages/stage-message';
 import { addColleague, newEmail, newOrganisation, sendText } from '../../support/people';
@@ -65,6 +66,16 @@ test('an owner runs a room, and the room is told of each change', async () => {
 		'Cho Park left.'
 	]);
 	expect((await auditOf(conversationId)).map(({ action }) => action)).toEqual(['room.archive', 'room.unarchive']);
+});
+
+test('creating a room again under its id makes no second one, and nobody else can take the id', async () => {
+	const room = { id: randomUUID(), name: 'Once', memberIds: [cho.memberId] };
+	const answers = await Promise.all([ben.call('room.create', room), ben.call('room.create', room)]);
+	expect(answers).toEqual([{ id: room.id }, { id: room.id }]);
+
+	await expect(dev.call('room.create', room)).rejects.toMatchObject({ reason: 'conflict', field: 'id' });
+	expect(await stored(room.id)).toMatchObject({ memberIds: [ben.memberId, cho.memberId] });
+	expect(await noticesIn(room.id)).toHaveLength(1);
 });
 
 test('a plain member changes nothing, and nobody can treat a direct conversation as a room', async () => {

@@ -23,9 +23,14 @@ export type RoomView = z.output<typeof roomView>;
 
 export const roomActions = defineActions({
 	'room.create': {
-		summary: 'Creates a room that you own, with members from any department.',
+		summary: 'Creates a room that you own, with members from any department. With an `id`, a repeat gives the same room and changes nothing.',
 		access: 'member',
-		input: z.object({ name: roomNameField, description: descriptionField.nullish(), memberIds: memberIdsField }),
+		input: z.object({
+			id: z.guid('A room id must be a UUID.').optional(),
+			name: roomNameField,
+			description: descriptionField.nullish(),
+			memberIds: memberIdsField
+		}),
 		output: created
 	},
 	'room.update': {

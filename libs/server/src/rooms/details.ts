@@ -1,27 +1,8 @@
-import { pick, uniq, without } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { stageAudit } from '../audit/stage-audit';
-import { stageConversation } from '../conversations/stage-conversation';
-import { firestore } from '../core/firebase';
 import type { Caller, Handler } from '../core/subject';
 import { stageListing } from './listing';
-import { readJoiners } from './read-members';
 import { manageRoom, notice, requireNotArchived, stageAuditIfAdmin, stageNotice } from './room';
-
-export const createRoom: Handler<'room.create'> = (caller, { name, description, memberIds: chosenIds }) => {
-	const { org, actorId, member } = caller;
-	const { id } = org.conversations.doc();
-	const otherIds = without(uniq(chosenIds), actorId);
-	const memberIds = [actorId, ...otherIds];
-
-	return firestore().runTransaction(async (transaction) => {
-		await readJoiners(transaction, org, otherIds, 1);
-		stageConversation(transaction, org, id, { type: 'room', name, description: description?.trim() || null, ownerId: actorId, memberIds });
-		stageListing(transaction, org, { id, name, memberIds });
-		stageAuditIfAdmin(transaction, caller, 'room.create', { id, name });
-		await stageNotice(transaction, caller, id, notice('created', { actor: member.displayName }));
-		return { id };
-	});
-};
 
 export const updateRoom: Handler<'room.update'> = (caller, { conversationId, ...change }) =>
 	manageRoom(caller, conversationId, async (transaction, room) => {

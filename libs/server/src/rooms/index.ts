@@ -1,5 +1,6 @@
 import type { Subject } from '../core/subject';
-import { createRoom, setArchived, updateRoom } from './details';
+import { createRoom } from './create';
+import { setArchived, updateRoom } from './details';
 import { getRoom, listRoomMembers, listRooms, searchOwnRooms } from './finding';
 import { addMembers } from './joining';
 import { leaveRoom, removeMember } from './leaving';

@@ -1,5 +1,6 @@
 import { useCall } from '@bim/state';
-import { xor } from 'es-toolkit';
+import { memoize, xor } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,10 +21,13 @@ export function NewRoomScreen() {
 	// On a small phone, the fields and the keyboard together would leave no room for the results of a search.
 	const [isSearching, setIsSearching] = useState(false);
 	const hasKeyboard = useKeyboardState(({ isVisible }) => isVisible);
+	// The same request keeps its id, so trying again after a lost answer makes no second room.
+	const [idOfRequest] = useState(() => memoize<(request: string) => string>(() => randomUUID()));
 
 	const create = form.handleSubmit(async (details) => {
 		try {
-			const { id } = await call('room.create', { ...details, memberIds });
+			const room = { ...details, memberIds };
+			const { id } = await call('room.create', { ...room, id: idOfRequest(JSON.stringify(room)) });
 			allowLeaving();
 			showConversation(id);
 		} catch (error) {
