@@ -157,6 +157,17 @@ describe('changing an address', () => {
 		await expect(signIn(ben.email)).rejects.toMatchObject({ code: expect.stringMatching(/^auth\//) });
 	});
 
+	test("gives no way to void a stranger's password in another organisation", async () => {
+		const [{ admin: stranger }, ben] = await Promise.all([newOrganisation(), addColleague(admin)]);
+		await admin.call('member.changeEmail', { memberId: ben.memberId, email: stranger.email });
+		await ben.call('profile.answerEmailChange', { email: stranger.email, accept: true });
+		await admin.call('member.remove', ben.identity);
+		await invite(admin, { email: stranger.email, former: 'newPerson' });
+
+		await expect(stranger.call('device.checkIn', {})).resolves.toHaveProperty('now');
+		expect(await signIn(stranger.email, { orgId: stranger.orgId })).toMatchObject({ memberId: stranger.memberId });
+	});
+
 	test('still needs that yes after a removal and a return', async () => {
 		const ben = await addColleague(admin);
 		await admin.call('member.remove', ben.identity);

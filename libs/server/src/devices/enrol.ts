@@ -66,7 +66,7 @@ async function createDevice(membership: Membership, token: DecodedIdToken, user:
 		const expiresAt = signInExpiry(Date.now(), organisation.policies);
 		transaction.create(device, { memberId, authUserId: token.uid, name, createdAt: now, expiresAt, pushToken: null });
 		transaction.create(deviceActivityOf(org).doc(device.id), { memberId, lastUsedAt: now, passwordStamp: passwordStampOf(user) });
-		transaction.update(memberRecordsOf(org).doc(memberId), { lastSignInAt: now, invitationError: null });
+		transaction.update(memberRecordsOf(org).doc(memberId), { lastSignInAt: now, invitationError: null, isAddressUntried: false });
 		stageAudit(transaction, membership, 'signin', memberId, {
 			name: member.displayName,
 			device: name,

@@ -10,13 +10,16 @@ export interface ManagedMember extends MemberDoc {
 	id: string;
 	record: MemberRecordDoc | undefined;
 	hasSignedIn: boolean;
+	/** Has signed in with their present address. Until then its account may be a stranger's in another organisation. */
+	knowsPassword: boolean;
 }
 
 export async function readManagedMember(transaction: Transaction, org: Org, id: string): Promise<ManagedMember> {
 	const [member, record] = await Promise.all([transaction.get(org.members.doc(id)), transaction.get(memberRecordsOf(org).doc(id))]);
 	const found = member.data();
 	if (!found) throw forbidden();
-	return { ...found, id, record: record.data(), hasSignedIn: Boolean(record.data()?.lastSignInAt) };
+	const hasSignedIn = Boolean(record.data()?.lastSignInAt);
+	return { ...found, id, record: record.data(), hasSignedIn, knowsPassword: hasSignedIn && !record.data()?.isAddressUntried };
 }
 
 /** Runs a transaction on a member who can be changed: not the bot, and not someone removed unless that is asked for. */

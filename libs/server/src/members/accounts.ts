@@ -25,11 +25,11 @@ export function stageAddressClaim(writer: Writer, org: Org, memberId: string, em
 }
 
 /** An address's record once this organisation's member gives it up, so that they cannot sign in as its next holder. */
-export function releasedFrom(org: Org, account: AccountDoc, hasSignedIn: boolean): AccountDoc {
+export function releasedFrom(org: Org, account: AccountDoc, knowsPassword: boolean): AccountDoc {
 	const members = omit(account.members, [org.id]);
 	if (Object.keys(members).length === 0) return { ...account, members, uid: randomUUID(), passwordSpent: true };
 	// An organisation that merely invited an address must not be able to void the password it has in another.
-	return { ...account, members, passwordSpent: account.passwordSpent || hasSignedIn };
+	return { ...account, members, passwordSpent: account.passwordSpent || knowsPassword };
 }
 
 // The suffix satisfies any password policy that a project may have.

@@ -52,7 +52,7 @@ function reserve(actor: Actor, input: CheckedInput<'member.add'>): Promise<strin
 		if (former === 'samePerson') return stageReturn(transaction, actor, holder, { ...member, role: 'member' });
 
 		stageMemberChange(transaction, org, holder.id, holder, WITHOUT_ADDRESS);
-		const released = releasedFrom(org, account, holder.hasSignedIn);
+		const released = releasedFrom(org, account, holder.knowsPassword);
 		return stageAddition(transaction, actor, member, released, { former, formerMemberId: holder.id });
 	});
 }

@@ -9,7 +9,7 @@ import { changeMember } from './access-member';
 import { accountRef, releasedFrom, stageAddressClaim } from './accounts';
 import { readFreeAddress, WITHOUT_ADDRESS } from './addresses';
 import { admit } from './admit';
-import { emailChangesOf, stageMemberChange } from './member-documents';
+import { emailChangesOf, memberRecordsOf, stageMemberChange } from './member-documents';
 
 const detailOf = (member: ManagedMember, email: string) => ({ name: member.displayName, before: { email: member.email }, after: { email } });
 
@@ -21,10 +21,11 @@ async function stageRebinding(transaction: Transaction, actor: Actor, member: Ma
 	const devices = await transaction.get(memberDevices(org, member.id));
 
 	for (const { id } of devices.docs) stageDeviceEnd(transaction, org, id);
-	if (oldAccount) transaction.set(accountRef(member.email), releasedFrom(org, oldAccount, member.hasSignedIn));
+	if (oldAccount) transaction.set(accountRef(member.email), releasedFrom(org, oldAccount, member.knowsPassword));
 	if (holder) stageMemberChange(transaction, org, holder.id, holder, WITHOUT_ADDRESS);
-	stageAddressClaim(transaction, org, member.id, email, account && holder ? releasedFrom(org, account, holder.hasSignedIn) : account);
+	stageAddressClaim(transaction, org, member.id, email, account && holder ? releasedFrom(org, account, holder.knowsPassword) : account);
 	stageMemberChange(transaction, org, member.id, member, { email, authUserId: null });
+	transaction.update(memberRecordsOf(org).doc(member.id), { isAddressUntried: true });
 	transaction.delete(emailChangesOf(org).doc(member.id));
 	stageAudit(transaction, actor, 'member.changeEmail', member.id, detailOf(member, email));
 }

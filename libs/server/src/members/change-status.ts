@@ -28,8 +28,8 @@ async function stageAccessEnd(transaction: Transaction, actor: Actor, action: Au
 }
 
 /** Access ended with the devices, so a failure here undoes nothing. Someone who was only invited may be signed in elsewhere. */
-async function revokeTokens({ authUserId, hasSignedIn, status }: ManagedMember): Promise<void> {
-	if (!authUserId || !hasSignedIn || status !== 'active') return;
+async function revokeTokens({ authUserId, knowsPassword, status }: ManagedMember): Promise<void> {
+	if (!authUserId || !knowsPassword || status !== 'active') return;
 	await auth()
 		.revokeRefreshTokens(authUserId)
 		.catch((error: unknown) => logFailure('Revoking refresh tokens', error));

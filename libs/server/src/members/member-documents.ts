@@ -9,6 +9,8 @@ export interface MemberRecordDoc {
 	lastSignInAt: StoredTime | null;
 	invitationSentAt: StoredTime | null;
 	invitationError: string | null;
+	/** From a change of address until the next sign-in, which shows that the new mailbox is theirs. */
+	isAddressUntried?: boolean;
 	/** Set from a removal until the member is out of every room. */
 	leavingSince: StoredTime | null;
 }
