@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { cursorField, dateField, idField, millisField } from '../fields';
+import { cursorField, dateField, idField, millisField, textUpTo } from '../fields';
 import { defineActions, nothing, pageOf } from './define';
 import { pageSize } from './members';
 
@@ -28,7 +28,7 @@ export const auditActions = defineActions({
 		reads: true,
 		input: z.object({
 			actorId: idField.optional(),
-			action: z.string().max(64).optional(),
+			action: textUpTo('Action', 64).optional(),
 			targetId: idField.optional(),
 			from: dateField.optional(),
 			to: dateField.optional(),

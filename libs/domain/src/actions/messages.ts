@@ -10,6 +10,13 @@ const mentionsField = z.array(z.object({ memberId: idField, name: displayNameFie
 const pixelsField = z.int().positive().max(100_000);
 const oneMessage = z.object({ conversationId: idField, messageId: messageIdField });
 
+/** Firebase's SDKs send a field that is undefined as null. */
+const omittable = <Value>(field: z.ZodType<Value, Value>) =>
+	field
+		.nullable()
+		.transform((value) => value ?? undefined)
+		.optional();
+
 const NEEDED_BY_KIND = { text: ['text'], voice: ['mediaId'], image: ['mediaId'], video: ['mediaId'], location: ['lat', 'lng'] } as const;
 
 const sendInput = z
@@ -17,12 +24,12 @@ const sendInput = z
 		id: messageIdField,
 		conversationId: idField,
 		kind: z.enum(SENDABLE_KINDS),
-		text: messageTextField.optional(),
+		text: omittable(messageTextField),
 		mentions: mentionsField.optional(),
-		lat: z.number().min(-90).max(90).optional(),
-		lng: z.number().min(-180).max(180).optional(),
-		mediaId: idField.optional(),
-		durationSec: z.int().nonnegative().optional(),
+		lat: omittable(z.number().min(-90).max(90)),
+		lng: omittable(z.number().min(-180).max(180)),
+		mediaId: omittable(idField),
+		durationSec: omittable(z.int().nonnegative()),
 		width: pixelsField.optional(),
 		height: pixelsField.optional(),
 		replyToId: messageIdField.optional()

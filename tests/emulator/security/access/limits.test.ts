@@ -7,6 +7,7 @@ import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { backend } from '../../../support/backend';
 import { PASSWORD } from '../../../support/mail';
 import { addColleague, newOrganisation, signIn } from '../../../support/people';
+import { callWith } from './http';
 
 let org;
 let admin;
@@ -42,9 +43,26 @@ describe('size', () => {
 		['conversation.keys', 'conversationIds', { conversationIds: ids(LIMITS.keysPerCall + 1) }],
 		['room.create', 'memberIds', { name: 'All', memberIds: ids(LIMITS.roomMembers + 1) }],
 		['profile.update', 'displayName', { displayName: huge }],
+		['profile.update', 'displayName', { displayName: '\u200b' }],
 		['media.begin', 'sizeBytes', { id: randomUUID(), kind: 'video', mime: 'video/mp4', sizeBytes: LIMITS.videoBytes + 1 }]
 	])('%s refuses a %s out of bounds, by name', async (action, field, input) => {
 		await expect(ben.call(action, { conversationId, ...input })).rejects.toMatchObject({ reason: 'invalid', field });
+	});
+});
+
+describe('odd input', () => {
+	it.each([
+		['half an emoji', 'Ops \ud83d', 'Ops \ufffd'],
+		['letters that unfold into many', '\ufdfa'.repeat(80), '\ufdfa'.repeat(80)]
+	])('a name with %s is stored', async (_, name, storedName) => {
+		const { id } = await admin.call('department.create', { name });
+		expect((await org.departments.doc(id).get()).data().name).toBe(storedName);
+	});
+
+	it('a send may give null for the fields that its kind lacks', async () => {
+		const send = { id: randomUUID(), conversationId, kind: 'location', lat: 0, lng: 0, text: null, mediaId: null, durationSec: null };
+		expect(await callWith(await deviceToken(ben.connection), 'message.send', send)).toMatchObject({ status: 200, result: { id: send.id } });
+		await expect(ben.call('message.send', { ...send, lng: null })).rejects.toMatchObject({ reason: 'invalid', field: 'lng' });
 	});
 });
 
