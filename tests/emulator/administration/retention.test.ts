@@ -55,16 +55,28 @@ test('retention is off until it is set, and then deletes what the preview said',
 
 	await age(recent, 31);
 	await sweepOrg(org);
+	const { job } = await admin.call('job.latest', { kind: 'retention' });
+	expect(job.counts).toMatchObject({ messages: 121 });
+
+	await org
+		.collection('jobs')
+		.doc(job.id)
+		.update({ createdAt: daysAgo(1) });
+	await sweepOrg(org);
 	await expect.poll(messageIds).toEqual([]);
 });
 
-test('switching retention off stops a purge that is under way', async () => {
+test('switching retention off stops a purge that is under way, and audits what had gone', async () => {
 	const old = await sendText(admin, conversationId, 'old');
 	await age(old, 31);
 	expect(await admin.call('retention.set', { days: null })).toEqual({ jobId: null });
 
 	const cursor = { startedAt: Date.now(), days: 30, conversations: null };
-	expect(await retentionJob.step({ id: 'running', org, actorId: admin.memberId, counts: {}, cursor })).toMatchObject({ state: 'done' });
+	expect(await retentionJob.step({ id: 'running', org, actorId: admin.memberId, counts: { messages: 7 }, cursor })).toMatchObject({
+		state: 'done'
+	});
+	expect(await auditTrail(admin, { action: 'retention.purge' })).toMatchObject([{ detail: { messages: 7 } }]);
+	expect((await org.ref.get()).data().purgedBefore).toBeNull();
 	expect(await messageIds()).toEqual([old.id]);
 });
 

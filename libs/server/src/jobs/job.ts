@@ -43,6 +43,10 @@ export const addCounts = (counts: JobDoc['counts'], counted: JobDoc['counts']) =
 
 export const jobsOf = <Cursor = unknown>(org: Org) => org.collection<JobDoc<Cursor>>('jobs');
 
+export async function latestJob(org: Org, kind: string) {
+	return (await jobsOf(org).where('kind', '==', kind).orderBy('createdAt', 'desc').limit(1).get()).docs.at(0);
+}
+
 /** Adds a job to a write; a trigger starts it after the commit. Give an `id` to make a repeat fail as already existing. */
 export function stageJob<Cursor>(
 	writer: Writer,

@@ -8,7 +8,7 @@ import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
 import { readPage } from '../core/page';
 import type { Handler } from '../core/subject';
-import { jobsOf, stageJob } from '../jobs/job';
+import { latestJob, stageJob } from '../jobs/job';
 import { readOrganisation } from '../organisation/read-organisation';
 import { heldMemberIds, isConversationHeld } from './held-originals';
 import { addUp, expiredMessages, retentionJob } from './purge';
@@ -44,12 +44,15 @@ export const setRetention: Handler<'retention.set'> = (caller, { days }) =>
 		return { jobId: days === null ? null : stageJob(transaction, caller, retentionJob, { cursor: firstCursor(days) }) };
 	});
 
+/** The purge that setting a period starts is that day's. Two at once would count the same messages twice. */
 export async function startDailyPurge(org: Org): Promise<void> {
 	const { retentionDays, timeZone } = await readOrganisation(org);
-	const id = `retention-${wallClock(Date.now(), timeZone).date}`;
-	if (retentionDays === null || (await jobsOf(org).doc(id).get()).exists) return;
+	if (retentionDays === null) return;
+	const today = wallClock(Date.now(), timeZone).date;
+	const last = (await latestJob(org, retentionJob.name))?.data();
+	if (last && (last.state === 'running' || wallClock(last.createdAt.toMillis(), timeZone).date === today)) return;
 
 	const batch = firestore().batch();
-	stageJob(batch, { org, actorId: SYSTEM_ACTOR_ID }, retentionJob, { id, cursor: firstCursor(retentionDays) });
+	stageJob(batch, { org, actorId: SYSTEM_ACTOR_ID }, retentionJob, { id: `retention-${today}`, cursor: firstCursor(retentionDays) });
 	await commitOnce(batch);
 }

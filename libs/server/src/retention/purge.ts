@@ -79,12 +79,14 @@ async function purgeSome(org: Org, conversationId: string, before: number): Prom
 	return { messages: expired.length, media: mediaIds.length };
 }
 
-/** Tells devices to drop their copies, and records what went. */
-function publishPurge(org: Org, before: number, totals: Record<string, number>): Promise<void> {
+/** Records what went. A purge that reached its end gives `before`, which tells devices to drop their copies. */
+function publishPurge(org: Org, totals: Tally, before = 0): Promise<void> {
 	return firestore().runTransaction(async (transaction) => {
 		const { name, purgedBefore } = await readOrganisation(org, transaction);
-		if (purgedBefore && purgedBefore.toMillis() >= before) return;
-		transaction.update(org.ref, { purgedBefore: Timestamp.fromMillis(before) });
+		const publishedBefore = purgedBefore?.toMillis();
+		if (before === publishedBefore) return;
+
+		if (before > (publishedBefore ?? 0)) transaction.update(org.ref, { purgedBefore: Timestamp.fromMillis(before) });
 		if (Object.values(totals).some(Boolean))
 			stageAudit(transaction, { org, actorId: SYSTEM_ACTOR_ID }, 'retention.purge', org.id, { name, ...totals });
 	});
@@ -94,7 +96,10 @@ export const retentionJob: JobKind<PurgeCursor> = {
 	name: 'retention',
 	async step({ org, cursor, counts }) {
 		// A changed period has a job of its own, and switching retention off must stop the deleting at once.
-		if ((await readOrganisation(org)).retentionDays !== cursor.days) return { cursor, state: 'done' };
+		if ((await readOrganisation(org)).retentionDays !== cursor.days) {
+			await publishPurge(org, addUp([counts]));
+			return { cursor, state: 'done' };
+		}
 
 		const before = cursor.startedAt - cursor.days * DAY_MS;
 		const { docs, next } = await readPage(org.conversations.select(), { size: CONVERSATIONS_PER_STEP, cursor: cursor.conversations });
@@ -103,7 +108,7 @@ export const retentionJob: JobKind<PurgeCursor> = {
 
 		if (purged.some(({ messages, held }) => (messages ?? held) === MESSAGES_PER_WRITE)) return { cursor, counted };
 		if (next) return { cursor: { ...cursor, conversations: next }, counted };
-		await publishPurge(org, before, addUp([counts, counted]));
+		await publishPurge(org, addUp([counts, counted]), before);
 		return { cursor, counted, state: 'done' };
 	}
 };
