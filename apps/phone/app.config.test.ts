@@ -23,6 +23,10 @@ describe('a release', () => {
 		expect(application.$['android:allowBackup']).toBe('false');
 	});
 
+	test('keeps its layout on a right-to-left phone', () => {
+		expect(application.$['android:supportsRtl']).toBe('false');
+	});
+
 	test('asks for four things, each in words of its own, and for nothing in the background', () => {
 		const uses = Object.entries(plist).filter(([key]) => key.endsWith('UsageDescription'));
 		expect(uses.map(([key]) => key.replace(/^NS|UsageDescription$/g, '')).sort()).toEqual([

@@ -52,6 +52,8 @@ const config: ExpoConfig = {
 				locationAlwaysAndWhenInUsePermission: false
 			}
 		],
+		// The app speaks only English, which Android would otherwise lay out mirrored on an Arabic or Hebrew phone.
+		['expo-localization', { supportsRTL: false }],
 		['expo-local-authentication', { faceIDPermission: FACE_ID_USE }],
 		['expo-secure-store', { faceIDPermission: FACE_ID_USE }],
 		['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
