@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HeaderProps } from '../Header';
 import { Header } from '../Header';
@@ -14,9 +15,11 @@ export interface ScreenFrameProps extends HeaderProps {
 	backdrop?: boolean;
 	/** Off for content that keeps clear of the home bar by itself. */
 	bottomInset?: boolean;
+	/** For a searched list, whose end and buttons the keyboard would cover: no phone shrinks the window for it. */
+	aboveKeyboard?: boolean;
 }
 
-export function Screen({ header, backdrop, bottomInset = true, children, ...headerProps }: ScreenFrameProps) {
+export function Screen({ header, backdrop, bottomInset = true, aboveKeyboard, children, ...headerProps }: ScreenFrameProps) {
 	const styles = useStyles();
 	const { top, right, left } = useSafeAreaInsets();
 	const { homeBar } = useBottomClearance();
@@ -26,7 +29,13 @@ export function Screen({ header, backdrop, bottomInset = true, children, ...head
 		<View style={[styles.screen, backdrop && styles.backdrop, safeArea]}>
 			{header === undefined ? <Header {...headerProps} /> : header}
 			<OfflineBar />
-			{children}
+			{aboveKeyboard ? (
+				<KeyboardAvoidingView behavior="padding" automaticOffset style={styles.content}>
+					{children}
+				</KeyboardAvoidingView>
+			) : (
+				children
+			)}
 		</View>
 	);
 }

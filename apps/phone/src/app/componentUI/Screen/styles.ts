@@ -4,6 +4,7 @@ import { themedStyles } from '../../theme';
 export const useStyles = themedStyles((palette) => ({
 	screen: { flex: 1, backgroundColor: palette.surface },
 	backdrop: { backgroundColor: palette.backdrop },
+	content: { flex: 1 },
 	offline: {
 		flexDirection: 'row',
 		alignItems: 'center',

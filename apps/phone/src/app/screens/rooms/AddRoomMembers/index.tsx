@@ -29,7 +29,7 @@ export function AddRoomMembersScreen({ navigation, route }: ScreenProps<'AddRoom
 	}
 
 	return (
-		<Screen title={t('add.title')}>
+		<Screen aboveKeyboard title={t('add.title')}>
 			<MemberDirectory selectedIds={memberIds} excludedIds={presentIds} onPick={({ id }) => setMemberIds((chosen) => xor(chosen, [id]))} />
 			<View style={styles.footer}>
 				<Text variant="caption" centered>
