@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@bim/domain';
+import { retry } from 'es-toolkit';
 import type { Persistence } from 'firebase/auth';
 import { getReactNativePersistence, inMemoryPersistence } from 'firebase/auth';
 import type { TextStorage } from './device-storage';
@@ -7,4 +9,8 @@ declare module 'firebase/auth' {
 	export function getReactNativePersistence(storage: TextStorage): Persistence;
 }
 
-export const authPersistence = (storage?: TextStorage): Persistence => (storage ? getReactNativePersistence(storage) : inMemoryPersistence);
+export function authPersistence(storage?: TextStorage): Persistence {
+	if (!storage) return inMemoryPersistence;
+	// Firebase reads only once, and would take a keychain that refuses for a sign-out, which wipes the device.
+	return getReactNativePersistence({ ...storage, getItem: (name) => retry(() => storage.getItem(name), { delay: SECOND_MS }) });
+}
