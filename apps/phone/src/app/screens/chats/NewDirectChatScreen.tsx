@@ -13,7 +13,7 @@ export function NewDirectChatScreen() {
 	const { open, isOpening } = useOpenDirectChat();
 	const spinner = <ActivityIndicator aria-label={t('common:loading')} color={palette.accentText} style={styles.headerAction} />;
 	return (
-		<Screen title={t('list.newDirect')} actions={isOpening && spinner}>
+		<Screen aboveKeyboard title={t('list.newDirect')} actions={isOpening && spinner}>
 			<View style={styles.column}>
 				<MemberDirectory onPick={({ id }) => open(id)} />
 			</View>

@@ -40,7 +40,7 @@ export function ForwardMessageScreen({ route: { params } }: ScreenProps<'Forward
 	] as const;
 
 	return (
-		<Screen title={t('forward.title')}>
+		<Screen aboveKeyboard title={t('forward.title')}>
 			<View style={styles.column}>
 				<View style={styles.top}>
 					<View style={styles.subject}>

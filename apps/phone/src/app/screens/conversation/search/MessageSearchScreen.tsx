@@ -68,7 +68,7 @@ export function MessageSearchScreen({ route: { params } }: ScreenProps<'MessageS
 	}
 
 	return (
-		<Screen title={t('search.title')}>
+		<Screen aboveKeyboard title={t('search.title')}>
 			<View style={styles.column}>
 				<SearchBox
 					autoFocus
