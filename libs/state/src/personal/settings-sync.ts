@@ -10,20 +10,20 @@ export const chooseQuietHours =
 	(dispatch, _getState, { platform }) =>
 		void dispatch(settingsChosen({ quietStart, quietEnd, timeZone: platform.timeZone() }));
 
-function saveChanges({ services, dispatch, onChange }: AppSyncContext) {
+function saveChanges({ services, dispatch, onChange }: AppSyncContext, isDocumentMissing: () => boolean) {
 	onChange(
 		(state) => !selectIsOffline(state) && state.settings.unsaved,
 		(unsaved) => {
 			if (!unsaved) return;
 			let isLatest = true;
 			const save = async () => isLatest && saveSettings(services, unsaved);
-			// A member's first change finds no document to update.
-			save()
-				.catch(() => createSettings(services).then(save))
-				.then(
-					() => isLatest && dispatch(settingsSaved()),
-					() => isLatest && dispatch(settingsRefused())
-				);
+			const createAndSave = () => createSettings(services).then(save);
+			// A member's first change finds no document to update, and can come before the listener has said so.
+			const saving = isDocumentMissing() ? createAndSave() : save().catch(createAndSave);
+			saving.then(
+				() => isLatest && dispatch(settingsSaved()),
+				() => isLatest && dispatch(settingsRefused())
+			);
 			return () => (isLatest = false);
 		}
 	);
@@ -39,9 +39,15 @@ function followTimeZone({ services: { platform }, dispatch, getState, onChange }
 
 export const settingsSync: AppSync = (context) => {
 	const { services, dispatch, onStop } = context;
+	let isDocumentMissing = false;
 	// Settings are never deleted, so "no document" only means that the defaults still apply.
-	onStop(watchSettings(services, (settings) => settings && dispatch(settingsReceived(omit(settings, ['id'])))));
+	onStop(
+		watchSettings(services, (settings) => {
+			isDocumentMissing = !settings;
+			if (settings) dispatch(settingsReceived(omit(settings, ['id'])));
+		})
+	);
 	onStop(watchEmailChange(services, (request) => dispatch(emailChangeReceived(request?.email ?? null))));
-	saveChanges(context);
+	saveChanges(context, () => isDocumentMissing);
 	followTimeZone(context);
 };
