@@ -1,5 +1,3 @@
-import { wallClock } from '@bim/domain';
-import { useDesk } from '@bim/state';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +7,7 @@ import { Calendar } from './Calendar';
 
 function DatePrompt({ label, onEnd }: { label: string; onEnd: (date?: string) => void }) {
 	const { t } = useTranslation();
-	const { timeZone } = useDesk().organisation;
-	const [date, setDate] = useState(() => wallClock(Date.now(), timeZone).date);
+	const [date, setDate] = useState(() => moment().format(moment.HTML5_FMT.DATE));
 
 	if (Platform.OS === 'android') return <Calendar label={label} date={date} onChange={onEnd} onDismiss={() => onEnd()} />;
 	return (
