@@ -16,7 +16,7 @@ export function PickerPage({ prompt }: { prompt: AdminPrompt<'picker'> }) {
 	const markOf = (isPicked: boolean) => (submitLabel ? tickable(isPicked) : { trailing: isPicked && <Icon name="check" tone="accentText" /> });
 
 	return (
-		<Screen title={title}>
+		<Screen aboveKeyboard title={title}>
 			{(!!among || options.length > MOST_WITHOUT_SEARCH) && <ListSearch placeholder={t('common:search')} {...picker} />}
 			{picker.hasMore && (
 				<Text variant="caption" style={styles.pickerNote}>
