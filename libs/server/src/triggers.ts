@@ -4,7 +4,7 @@ import { firestore } from './core/firebase';
 import { logFailure } from './core/log';
 import type { Org } from './core/org';
 import { allOrgs } from './core/org';
-import { countMood } from './dashboard';
+import { countMood } from './dashboard/count';
 import { advanceDueJobs, advanceJob } from './jobs/runner';
 import { SUBJECTS } from './subjects';
 
@@ -23,7 +23,7 @@ const isNews = (organisation: OrganisationDoc | undefined, at: number): organisa
 	organisation !== undefined && at >= (organisation.restoredAt?.toMillis() ?? 0);
 
 export async function messageCreated(org: Org, message: Loaded<MessageDoc>): Promise<void> {
-	// A send that is cancelled before it lands leaves a marker that was never a message.
+	// Only a restore creates a message that is deleted already.
 	if (message.deletedAt) return;
 	const snapshots = await firestore().getAll(org.ref, org.conversations.doc(message.conversationId));
 	const [organisation, conversation] = snapshots.map((snapshot) => snapshot.data()) as [OrganisationDoc?, ConversationDoc?];

@@ -118,3 +118,19 @@ test("a leaver's hold covers the rooms they wrote in, and outlasts another membe
 	expect(await exported(admin)).toEqual(['kept: mine', 'kept: theirs']);
 	expect(await exported(ben)).toEqual(['kept: mine']);
 });
+
+test('an export marks a moved body, and one that names a lost key, as unverified and goes on', async () => {
+	const { id: roomId } = await admin.call('room.create', { name: 'Board', memberIds: [] });
+	const elsewhere = await sendText(admin, roomId, 'said elsewhere');
+	await org
+		.messages(conversationId)
+		.doc(elsewhere.id)
+		.set((await org.messages(roomId).doc(elsewhere.id).get()).data());
+	await org
+		.messages(conversationId)
+		.doc((await sendText(ben, conversationId, 'damaged')).id)
+		.update({ 'body.keyVersion': 9 });
+	await sendText(ben, conversationId, 'whole');
+
+	expect(await exported(ben)).toEqual(['current: whole', 'unverified: text', 'unverified: text']);
+});

@@ -1,8 +1,7 @@
 import { LIMITS, participantId, toLoaded } from '@bim/domain';
-import { firestore } from '@bim/server';
+import { firestore, openMessage } from '@bim/server';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
-import { openMessage } from '../../../libs/server/src/messages/stage-message';
 import { addColleague, newEmail, newOrganisation, sendText } from '../../support/people';
 
 let org, admin, ben, cho, dev;

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@bim/domain';
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
-import { firestore, hasCode } from '../core/firebase';
+import { hasCode } from '../core/error-codes';
+import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import { keyringOf } from '../keys/keyring';
 import { digestOf, EMPTY_CHAIN, headRef, linksOf, signatureOf } from './links';
 import { auditOf, auditQueueOf } from './stage-audit';
@@ -49,6 +50,6 @@ export async function chainAudit(org: Org): Promise<void> {
 			if ((await chainSome(org)) === 0) return;
 		}
 	} catch (error) {
-		if (!OVERTAKEN.some((code) => hasCode(error, code))) throw error;
+		if (!hasCode(error, ...OVERTAKEN)) throw error;
 	}
 }

@@ -4,8 +4,6 @@ import { listAudit, recordExport } from './list';
 import { auditQueueOf } from './stage-audit';
 import { verifyAudit } from './verify';
 
-export { verifyAudit } from './verify';
-
 export const audit: Subject = {
 	handlers: { 'audit.list': listAudit, 'audit.verify': ({ org }, input) => verifyAudit(org, input), 'export.record': recordExport },
 	async onAudited(org, entry) {

@@ -3,7 +3,7 @@ import { i18n } from '@bim/text';
 import { uniq } from 'es-toolkit';
 import type { Org } from '../core/org';
 import { readPage, whereGiven } from '../core/page';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import type { Handler } from '../core/subject';
 import { readOrganisation } from '../organisation/read-organisation';
 import { requireOrderedDays, withinDays } from '../organisation/within-days';

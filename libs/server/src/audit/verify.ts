@@ -3,7 +3,7 @@ import { checkpointField } from '@bim/domain';
 import * as z from 'zod';
 import type { Org } from '../core/org';
 import { decodeCursor, encodeCursor, readPage } from '../core/page';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import { keyringOf } from '../keys/keyring';
 import { chainAudit } from './chain';
 import type { ChainEnd, LinkDoc } from './links';

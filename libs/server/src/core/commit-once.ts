@@ -1,6 +1,6 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { hasCode } from './firebase';
+import { hasCode } from './error-codes';
 
 /** Commits a batch that creates a document under a derived id. False when an earlier try did so, and nothing is written. */
 export async function commitOnce(batch: WriteBatch): Promise<boolean> {

@@ -11,6 +11,3 @@ export const firebaseApp = once(() =>
 );
 export const firestore = once(() => getFirestore(firebaseApp()));
 export const auth = once(() => getAuth(firebaseApp()));
-
-/** Whether an error from Firestore (a gRPC status) or from Auth (an `auth/…` name) has this code. */
-export const hasCode = (error: unknown, code: number | string) => error instanceof Error && 'code' in error && error.code === code;

@@ -18,11 +18,13 @@ const storedTime = z
 const afterId = z.tuple([idField]);
 const afterValueAndId = z.tuple([z.union([z.string(), storedTime]), idField]);
 
+export const wrongCursor = () => new Refusal('invalid', 'This is not a cursor of this list.', 'cursor');
+
 export const encodeCursor = (position: unknown) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
 export function decodeCursor<Position>(schema: z.ZodType<Position>, cursor: string): Position {
 	const [, position] = attempt(() => schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString())));
-	if (position === null) throw new Refusal('invalid', 'This is not a cursor of this list.', 'cursor');
+	if (position === null) throw wrongCursor();
 	return position;
 }
 
@@ -40,6 +42,18 @@ export async function readPage<Doc extends DocumentData>(query: Query<Doc, Doc>,
 	const { docs } = await ordered.limit(size + 1).get();
 	const last = docs.length > size ? docs[size - 1] : undefined;
 	return { docs: docs.slice(0, size), next: last ? cursorAfter(last, orderBy) : null };
+}
+
+const WALK_PAGE_SIZE = 500;
+
+/** All of a query's documents, with one page in memory at a time. */
+export async function* everyDoc<Doc extends DocumentData>(query: Query<Doc, Doc>, orderBy?: string): AsyncGenerator<QueryDocumentSnapshot<Doc, Doc>> {
+	let page = await readPage(query, { orderBy, size: WALK_PAGE_SIZE });
+	yield* page.docs;
+	while (page.next) {
+		page = await readPage(query, { orderBy, size: WALK_PAGE_SIZE, cursor: page.next });
+		yield* page.docs;
+	}
 }
 
 /** Narrows a query by each filter that is given. */

@@ -1,5 +1,6 @@
 import { ASSIGNABLE_ROLES, SECOND_MS } from '@bim/domain';
 import type { Org } from '../core/org';
+import { countOf } from '../core/read';
 import type { UserCountDoc } from './statistics';
 import { statisticsOf } from './statistics';
 
@@ -15,8 +16,7 @@ export async function countActiveUsers(org: Org): Promise<number> {
 	if (kept?.lastChangeAt === lastChangeAt) return kept.users;
 
 	const isSettled = Date.now() - lastChangeAt > SETTLED_AFTER_MS;
-	const counted = await org.members.where('status', '==', 'active').where('role', 'in', ASSIGNABLE_ROLES).count().get();
-	const users = counted.data().count;
+	const users = await countOf(org.members.where('status', '==', 'active').where('role', 'in', ASSIGNABLE_ROLES));
 	if (isSettled) await keptRef.set({ users, lastChangeAt });
 	return users;
 }

@@ -3,9 +3,6 @@ import { readOrganisation } from '../organisation/read-organisation';
 import { countMessage, forgetCountedEvents } from './count';
 import { dashboardFigures } from './figures';
 
-export { countMessage, countMood } from './count';
-export { dashboardFigures };
-
 export const dashboard: Subject = {
 	handlers: {
 		async 'dashboard.get'({ org }, { days }) {

@@ -2,6 +2,7 @@ import { departmentKey, LIMITS, Refusal } from '@bim/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { stageAudit } from '../audit/stage-audit';
 import type { Org, Writer } from '../core/org';
+import { countOf } from '../core/read';
 import type { Actor } from '../core/subject';
 
 export interface NamedDepartment {
@@ -30,8 +31,7 @@ export function stageDepartment(writer: Writer, actor: Actor, name: string): Nam
 }
 
 export async function requireRoomForDepartment(org: Org, field: string): Promise<void> {
-	const { count } = (await org.departments.count().get()).data();
-	if (count >= LIMITS.departments) throw new Refusal('invalid', TOO_MANY_DEPARTMENTS, field);
+	if ((await countOf(org.departments)) >= LIMITS.departments) throw new Refusal('invalid', TOO_MANY_DEPARTMENTS, field);
 }
 
 /** The department that an input names by id or by name. It may create one, so it must be the transaction's last read. */

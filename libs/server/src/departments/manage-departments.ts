@@ -5,6 +5,7 @@ import pMap from 'p-map';
 import { stageAudit } from '../audit/stage-audit';
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
+import { countOf } from '../core/read';
 import type { Actor, Handler } from '../core/subject';
 import { PRESENT_STATUSES, stageMemberChange } from '../members/member-documents';
 import { fittingOneWrite } from '../members/search-keys';
@@ -15,8 +16,7 @@ const MOVES_PER_WRITE = 40;
 
 export const listDepartments: Handler<'department.list'> = async ({ org }) => {
 	const { docs } = await org.departments.orderBy('nameKey').limit(LIMITS.departments).get();
-	const sizeOf = async (id: string) =>
-		(await org.members.where('departmentId', '==', id).where('status', 'in', PRESENT_STATUSES).count().get()).data().count;
+	const sizeOf = (id: string) => countOf(org.members.where('departmentId', '==', id).where('status', 'in', PRESENT_STATUSES));
 	const viewOf = async (doc: (typeof docs)[number]) => ({ id: doc.id, name: doc.data().name, memberCount: await sizeOf(doc.id) });
 	return { items: await pMap(docs, viewOf, { concurrency: COUNTS_AT_ONCE }) };
 };

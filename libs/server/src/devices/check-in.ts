@@ -1,6 +1,6 @@
 import { notActive } from '@bim/domain';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
-import { hasCode } from '../core/firebase';
+import { hasCode } from '../core/error-codes';
 import type { Handler } from '../core/subject';
 import { deviceActivityOf } from './device-documents';
 import { endOutdatedDevices } from './outdated-devices';

@@ -1,7 +1,7 @@
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
+import { ignoring } from '../core/error-codes';
 import { firestore } from '../core/firebase';
-import { ignoring } from '../core/ignoring';
 import type { Org } from '../core/org';
 import { readPage } from '../core/page';
 import type { JobKind } from '../jobs/job';

@@ -3,7 +3,7 @@ import { countBy } from 'es-toolkit';
 import { chainAudit } from '../audit/chain';
 import { firestore } from '../core/firebase';
 import type { Collection, Org, Ref } from '../core/org';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import type { JobKind, RunningJob } from '../jobs/job';
 import { addCounts, jobsOf } from '../jobs/job';
 import { admitAll } from '../members/admit';

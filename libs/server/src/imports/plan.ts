@@ -1,7 +1,7 @@
 import type { ImportRow, ImportRowOutcome, MemberDoc, OrganisationDoc } from '@bim/domain';
 import { departmentKey, LIMITS, repeatedAddress, tidyText } from '@bim/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import type { Actor } from '../core/subject';
 import type { NamedDepartment } from '../departments/choose-department';
 import { TOO_MANY_DEPARTMENTS } from '../departments/choose-department';

@@ -5,6 +5,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { stageAudit } from '../audit/stage-audit';
 import { firestore } from '../core/firebase';
 import { Org } from '../core/org';
+import { countOf } from '../core/read';
 import type { Handler } from '../core/subject';
 
 interface ApiKeyDoc {
@@ -39,7 +40,7 @@ export const listApiKeys: Handler<'key.list'> = async ({ org }) => {
 
 export const createApiKey: Handler<'key.create'> = async (caller, { label }) => {
 	const { org } = caller;
-	if ((await liveKeysOf(org).count().get()).data().count >= LIMITS.apiKeys) {
+	if ((await countOf(liveKeysOf(org))) >= LIMITS.apiKeys) {
 		throw new Refusal('conflict', `An organisation can have ${LIMITS.apiKeys} API keys. Revoke one first.`);
 	}
 	const key = `bim_${org.id}_${randomBytes(32).toString('hex')}`;

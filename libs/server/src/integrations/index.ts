@@ -4,8 +4,6 @@ import { createApiKey, listApiKeys, revokeApiKey } from './api-keys';
 import { announce, deliveryJob, forgetOldDeliveries } from './webhooks/delivery';
 import { getWebhook, removeWebhook, setWebhook, testWebhook } from './webhooks/manage';
 
-export { POST_STATUS, postToRoom } from './posting/post-to-room';
-
 export const integrations: Subject = {
 	handlers: {
 		'key.list': listApiKeys,

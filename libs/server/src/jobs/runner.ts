@@ -1,7 +1,7 @@
 import { MINUTE_MS, Refusal, SECOND_MS } from '@bim/domain';
 import { delay } from 'es-toolkit';
-import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
-import { hasCode } from '../core/firebase';
+import { Timestamp } from 'firebase-admin/firestore';
+import { isOvertaken } from '../core/error-codes';
 import { logFailure } from '../core/log';
 import type { Org } from '../core/org';
 import type { JobDoc, JobKind, RunningJob } from './job';
@@ -54,7 +54,7 @@ export async function advanceJob(kinds: JobKind[], org: Org, id: string): Promis
 		try {
 			lastUpdateTime = (await snapshot.ref.update({ ...job } as object, { lastUpdateTime })).writeTime;
 		} catch (error) {
-			if (hasCode(error, GrpcStatus.FAILED_PRECONDITION) || hasCode(error, GrpcStatus.NOT_FOUND)) return;
+			if (isOvertaken(error)) return;
 			throw error;
 		}
 		if (!goesOn) return;

@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { Timestamp } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
 import type { Org, Writer } from '../core/org';
+import { readOne } from '../core/read';
 import { newWrappedKey, unwrapKey } from './master-secret';
 import { deriveKey, nodeCipherKey } from './node-cipher';
 
@@ -51,7 +52,7 @@ export class Keyring {
 const cache = new LRUCache<string, Keyring>({ max: 1000, ttl: KEY_CACHE_MS });
 
 export async function storedKeyring(org: Org, transaction?: Transaction): Promise<KeyringDoc> {
-	const stored = (await (transaction?.get(keyringRef(org)) ?? keyringRef(org).get())).data();
+	const stored = await readOne(keyringRef(org), transaction);
 	if (!stored) throw new Refusal('misconfigured', "The organisation's key is missing. Restore it from a backup.");
 	return stored;
 }

@@ -1,10 +1,7 @@
 import type { MessageKind } from '@bim/domain';
-import { avatarMediaId, avatarUrlOf, Refusal } from '@bim/domain';
+import { Refusal } from '@bim/domain';
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { firestore } from '../core/firebase';
-import type { Caller, Handler } from '../core/subject';
-import { stageMemberChange } from '../members/member-documents';
-import { stageMediaDeletion } from './delete-media';
+import type { Caller } from '../core/subject';
 import { mediaIn, mediaRef } from './media-doc';
 
 interface Attachment {
@@ -14,7 +11,7 @@ interface Attachment {
 	kind: MessageKind;
 }
 
-const notUploaded = () => new Refusal('invalid', 'This is not a finished, unused upload of yours for this purpose.', 'mediaId');
+export const notUploaded = () => new Refusal('invalid', 'This is not a finished, unused upload of yours for this purpose.', 'mediaId');
 
 /** Gives an uploaded file to a message. The batch fails if the file has changed hands or been swept since it was read. */
 export async function stageAttachment(batch: WriteBatch, caller: Caller, { mediaId, conversationId, messageId, kind }: Attachment): Promise<void> {
@@ -24,18 +21,3 @@ export async function stageAttachment(batch: WriteBatch, caller: Caller, { media
 	if (media.state !== 'uploaded' && media.messageId !== messageId) throw notUploaded();
 	batch.update(snapshot.ref, { state: 'attached', messageId, expiresAt: null }, { lastUpdateTime: snapshot.updateTime });
 }
-
-export const setAvatar: Handler<'profile.setAvatar'> = ({ org, actorId, member }, { mediaId }) =>
-	firestore().runTransaction(async (transaction) => {
-		const previousUrl = (await transaction.get(org.members.doc(actorId))).data()?.avatarUrl;
-		const avatarUrl = mediaId && avatarUrlOf(mediaId);
-		if (avatarUrl === previousUrl) return;
-
-		if (mediaId) {
-			const media = mediaIn(await transaction.get(mediaRef(org, mediaId)));
-			if (media?.uploadedBy !== actorId || media.kind !== 'avatar' || media.state !== 'uploaded') throw notUploaded();
-			transaction.update(mediaRef(org, mediaId), { state: 'attached', expiresAt: null });
-		}
-		if (previousUrl) stageMediaDeletion(transaction, org, avatarMediaId(previousUrl));
-		stageMemberChange(transaction, org, actorId, member, { avatarUrl });
-	});

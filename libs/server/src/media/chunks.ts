@@ -5,7 +5,7 @@ import { openBytes, sealBytes, UnverifiedError } from '@bim/sealing';
 import { range } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { ignoring } from '../core/ignoring';
+import { ignoring } from '../core/error-codes';
 import type { Collection, Org } from '../core/org';
 import type { KeyScope } from '../keys/keyring';
 import { keyringOf } from '../keys/keyring';

@@ -2,8 +2,8 @@ import { Refusal } from '@bim/domain';
 import { omit } from 'es-toolkit';
 import type { UserRecord } from 'firebase-admin/auth';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { auth, firestore, hasCode } from '../core/firebase';
-import { ignoring } from '../core/ignoring';
+import { hasCode, ignoring } from '../core/error-codes';
+import { auth, firestore } from '../core/firebase';
 import type { Collection, Org, Writer } from '../core/org';
 
 /** `accounts/{SHA-256 of the address}`: reserves an address and a uid, so that simultaneous adds agree on one Auth account. */
@@ -40,7 +40,7 @@ async function createUnlessTaken(uid: string, email: string): Promise<boolean> {
 		await auth().createUser({ uid, email, password: unknowablePassword() });
 		return true;
 	} catch (error) {
-		if (hasCode(error, 'auth/email-already-exists') || hasCode(error, 'auth/uid-already-exists')) return false;
+		if (hasCode(error, 'auth/email-already-exists', 'auth/uid-already-exists')) return false;
 		throw error;
 	}
 }

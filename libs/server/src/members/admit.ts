@@ -4,7 +4,7 @@ import pMap from 'p-map';
 import { firestore } from '../core/firebase';
 import { logFailure } from '../core/log';
 import type { Org } from '../core/org';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import { accountRef, ensureAuthAccount } from './accounts';
 import { memberRecordsOf, stageMemberChange } from './member-documents';
 import { sendResetMail } from './reset-mail';

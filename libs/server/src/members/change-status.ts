@@ -8,7 +8,7 @@ import { logFailure } from '../core/log';
 import type { Org, Writer } from '../core/org';
 import type { Actor } from '../core/subject';
 import { memberDevices, stageDeviceEnd } from '../devices/device-documents';
-import { leaveAllRooms } from '../rooms';
+import { leaveAllRooms } from '../rooms/leaving';
 import type { ManagedMember } from './access-member';
 import { changeMember, requireAnotherAdmin } from './access-member';
 import { emailChangesOf, memberRecordsOf, stageMemberChange } from './member-documents';

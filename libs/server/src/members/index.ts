@@ -7,10 +7,6 @@ import { sendInvitation } from './invite';
 import { getMember, listMembers } from './list';
 import { updateMember } from './update';
 
-export { findMemberId } from './addresses';
-export { forceEmailChange } from './change-email';
-export { sendInvitation } from './invite';
-
 export const members: Subject = {
 	handlers: {
 		'member.list': listMembers,

@@ -2,7 +2,7 @@ import type { MemberDoc, MemberView } from '@bim/domain';
 import { ASSIGNABLE_ROLES, forbidden, searchKeyFor } from '@bim/domain';
 import { pick } from 'es-toolkit';
 import { readPage, whereGiven } from '../core/page';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import type { Handler } from '../core/subject';
 import { holdsOf } from '../retention/held-originals';
 import type { MemberRecordDoc } from './member-documents';
@@ -10,7 +10,7 @@ import { emailChangesOf, memberRecordsOf, PRESENT_STATUSES } from './member-docu
 
 const SORT_FIELDS = { name: 'sortName', email: 'email', createdAt: 'createdAt' } as const;
 
-function viewOf(id: string, member: MemberDoc, record: MemberRecordDoc | undefined): MemberView {
+export function memberViewOf(id: string, member: MemberDoc, record: MemberRecordDoc | undefined): MemberView {
 	return {
 		id,
 		...pick(member, ['email', 'displayName', 'avatarUrl', 'departmentId', 'status']),
@@ -30,7 +30,7 @@ export const listMembers: Handler<'member.list'> = async ({ org }, { search = ''
 
 	const { docs, next } = await readPage(query, { orderBy: SORT_FIELDS[sort], direction, size, cursor });
 	const records = await readAll(docs.map(({ id }) => memberRecordsOf(org).doc(id)));
-	return { items: docs.map((doc, index) => viewOf(doc.id, doc.data(), records[index])), next };
+	return { items: docs.map((doc, index) => memberViewOf(doc.id, doc.data(), records[index])), next };
 };
 
 export const getMember: Handler<'member.get'> = async ({ org }, { memberId }) => {
@@ -45,7 +45,7 @@ export const getMember: Handler<'member.get'> = async ({ org }, { memberId }) =>
 
 	const placed = hold.data();
 	return {
-		...viewOf(memberId, found, record.data()),
+		...memberViewOf(memberId, found, record.data()),
 		pendingEmail: emailChange.data()?.email ?? null,
 		hold: placed ? { reason: placed.reason, placedAt: placed.placedAt.toMillis() } : null
 	};

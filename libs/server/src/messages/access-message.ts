@@ -1,9 +1,9 @@
 import type { Loaded, MessageBody, MessageDoc } from '@bim/domain';
 import { forbidden, Refusal, toLoaded } from '@bim/domain';
-import { MissingKeyError, UnverifiedError } from '@bim/sealing';
 import type { Precondition } from 'firebase-admin/firestore';
 import type { Org } from '../core/org';
-import { openMessage } from './stage-message';
+import { isUnverified } from '../keys/unverified';
+import { openMessage } from './seal-message';
 
 export interface MessageAddress {
 	conversationId: string;
@@ -28,8 +28,7 @@ export async function loadMessage(org: Org, address: MessageAddress): Promise<Lo
 }
 
 export function refuseUnverified(error: unknown): never {
-	const isTampered = error instanceof UnverifiedError || error instanceof MissingKeyError;
-	throw isTampered ? new Refusal('conflict', 'This message could not be verified.', 'messageId') : error;
+	throw isUnverified(error) ? new Refusal('conflict', 'This message could not be verified.', 'messageId') : error;
 }
 
 export async function requireBody(org: Org, message: Loaded<MessageDoc>): Promise<MessageBody> {

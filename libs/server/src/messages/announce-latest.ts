@@ -4,8 +4,9 @@ import { clamp, delay } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Org } from '../core/org';
 import type { MessageCreated } from '../core/subject';
+import { nullIfUnverified } from '../keys/unverified';
 import { retryIfOutrun } from './retry-if-outrun';
-import { openMessage, sealPreview } from './stage-message';
+import { openMessage, sealPreview } from './seal-message';
 
 const ANNOUNCE_EVERY_MS = SECOND_MS / 2;
 
@@ -17,7 +18,7 @@ async function announceUpTo(org: Org, conversationId: string, time: number): Pro
 	if (!newest) return;
 
 	const message = toLoaded<MessageDoc>(newest.id, { ...newest.data(), conversationId });
-	const preview = await sealPreview(org, message, await openMessage(org, message));
+	const preview = await sealPreview(org, message, await openMessage(org, message).catch(nullIfUnverified));
 	await snapshot.ref.update(
 		{ lastMessageAt: newest.data().createdAt, revision: FieldValue.increment(1), preview },
 		{ lastUpdateTime: snapshot.updateTime }

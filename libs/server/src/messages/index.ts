@@ -8,9 +8,6 @@ import { reactToMessage } from './react';
 import { cancelMessage, deleteMessage, editMessage } from './rewrite';
 import { forwardMessage, sendMessage } from './send';
 
-export { stageConversation } from '../conversations/stage-conversation';
-export { openMessage, stageMessage } from './stage-message';
-
 export const messages: Subject = {
 	handlers: {
 		'direct.open': openDirect,

@@ -6,7 +6,7 @@ import { firestore } from '../core/firebase';
 import type { Handler } from '../core/subject';
 import { alreadyDeleted, loadMessage, messageRef, refuseUnverified } from './access-message';
 import { retryIfOutrun } from './retry-if-outrun';
-import { openField, sealField } from './stage-message';
+import { openField, sealField } from './seal-message';
 
 export const reactToMessage: Handler<'message.react'> = async (caller, { emoji, on, ...address }) => {
 	const { org, actorId } = caller;

@@ -1,6 +1,6 @@
 import { randomInt, retry } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { hasCode } from '../core/firebase';
+import { hasCode } from '../core/error-codes';
 
 const RETRIES = 20;
 const SPREAD_MS = 20;

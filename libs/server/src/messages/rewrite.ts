@@ -5,14 +5,14 @@ import { accessConversation, accessWritableConversation, preloadConversation } f
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
 import type { Caller, Handler } from '../core/subject';
-import { deleteMedia, stageMediaDeletion } from '../media';
+import { deleteMedia, stageMediaDeletion } from '../media/delete-media';
 import { withdrawPushes } from '../notifications/inbox';
 import { stageHeldOriginal } from '../retention/held-originals';
 import type { LoadedMessage, MessageAddress } from './access-message';
 import { loadMessage, messageRef, requireBody } from './access-message';
 import { cancellationRef } from './cancellations';
 import { retryIfOutrun } from './retry-if-outrun';
-import { sealField, sealPreview } from './stage-message';
+import { sealField, sealPreview } from './seal-message';
 
 // A room's notice bears the id of whoever caused it, but it is not theirs to change.
 const isWrittenBy = ({ actorId }: Caller, { senderId, kind }: Pick<MessageDoc, 'senderId' | 'kind'>) => senderId === actorId && kind !== 'system';

@@ -4,7 +4,9 @@ import { accessConversation, accessWritableConversation, preloadConversation } f
 import { commitOnce } from '../core/commit-once';
 import { firestore } from '../core/firebase';
 import type { Caller, Handler } from '../core/subject';
-import { copyMedia, mediaRef, stageAttachment } from '../media';
+import { stageAttachment } from '../media/attach';
+import { copyMedia } from '../media/copy';
+import { mediaRef } from '../media/media-doc';
 import { loadMessage, requireBody } from './access-message';
 import { cancellationRef } from './cancellations';
 import { stageMessage } from './stage-message';

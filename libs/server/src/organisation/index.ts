@@ -1,8 +1,6 @@
 import type { Subject } from '../core/subject';
-import { readChecklist, updateOrganisation, updatePolicies } from './settings';
-
-export { createOrganisation } from './create-organisation';
-export { listOrganisations } from './read-organisation';
+import { readChecklist } from './checklist';
+import { updateOrganisation, updatePolicies } from './settings';
 
 export const organisation: Subject = {
 	handlers: { 'org.update': updateOrganisation, 'org.checklist': readChecklist, 'policy.update': updatePolicies }

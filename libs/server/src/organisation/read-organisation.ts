@@ -3,9 +3,10 @@ import { forbidden } from '@bim/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { firestore } from '../core/firebase';
 import type { Collection, Org } from '../core/org';
+import { readOne } from '../core/read';
 
 export async function readOrganisation(org: Org, transaction?: Transaction): Promise<OrganisationDoc> {
-	const organisation = (await (transaction ? transaction.get(org.ref) : org.ref.get())).data();
+	const organisation = await readOne(org.ref, transaction);
 	if (!organisation) throw forbidden();
 	return organisation;
 }

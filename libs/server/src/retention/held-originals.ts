@@ -1,13 +1,14 @@
 import type { ConversationDoc, Loaded, MessageBody, MessageDoc, Sealed, StoredTime } from '@bim/domain';
 import { LIMITS } from '@bim/domain';
 import type { Binding } from '@bim/sealing';
-import { openJson, sealJson, UnverifiedError } from '@bim/sealing';
+import { openJson, sealJson } from '@bim/sealing';
 import { chunk } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import type { Org, Writer } from '../core/org';
 import { conversationKeys } from '../keys/keyring';
-import { openMessage } from '../messages/stage-message';
+import { nullIfUnverified } from '../keys/unverified';
+import { openMessage } from '../messages/seal-message';
 
 /** `holds/{memberId}` */
 interface HoldDoc {
@@ -33,11 +34,6 @@ export const originalsOf = (org: Org) => org.collection<OriginalDoc>('originals'
 
 export function originalBinding(org: Org, id: string, { senderId, kind }: Pick<OriginalDoc, 'senderId' | 'kind'>): Binding {
 	return ['original', org.id, id, senderId, kind];
-}
-
-export function nullIfUnverified(error: unknown): null {
-	if (error instanceof UnverifiedError) return null;
-	throw error;
 }
 
 export async function heldMemberIds(org: Org): Promise<Set<string>> {

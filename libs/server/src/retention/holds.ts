@@ -9,7 +9,7 @@ import { readPage } from '../core/page';
 import type { Handler } from '../core/subject';
 import type { JobKind } from '../jobs/job';
 import { stageJob } from '../jobs/job';
-import { deleteMedia } from '../media';
+import { deleteMedia } from '../media/delete-media';
 import type { ManagedMember } from '../members/access-member';
 import { changeMember } from '../members/access-member';
 import type { OriginalDoc } from './held-originals';

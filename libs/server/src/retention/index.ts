@@ -3,9 +3,6 @@ import { holdReleaseJob, placeHold, releaseHold } from './holds';
 import { previewRetention, setRetention, startDailyPurge } from './period';
 import { retentionJob } from './purge';
 
-export { nullIfUnverified } from './held-originals';
-export { beginLegalExport } from './legal-export';
-
 export const retention: Subject = {
 	handlers: { 'retention.preview': previewRetention, 'retention.set': setRetention, 'hold.place': placeHold, 'hold.release': releaseHold },
 	jobs: [retentionJob, holdReleaseJob],

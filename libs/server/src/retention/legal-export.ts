@@ -1,17 +1,17 @@
 import type { ConversationDoc, MessageBody, MessageKind } from '@bim/domain';
 import { forbidden, toLoaded } from '@bim/domain';
 import { memoize } from 'es-toolkit';
-import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAudit } from '../audit/stage-audit';
 import type { Org } from '../core/org';
-import { readPage, whereGiven } from '../core/page';
+import { everyDoc, whereGiven } from '../core/page';
 import type { Actor } from '../core/subject';
 import { freshKeyring } from '../keys/keyring';
-import { openMessage } from '../messages/stage-message';
+import { nullIfUnverified } from '../keys/unverified';
+import { openMessage } from '../messages/seal-message';
 import { readOrganisation } from '../organisation/read-organisation';
 import type { Days } from '../organisation/within-days';
 import { requireOrderedDays, withinDays } from '../organisation/within-days';
-import { nullIfUnverified, openOriginal, originalsOf } from './held-originals';
+import { openOriginal, originalsOf } from './held-originals';
 
 interface LegalRequest extends Pick<Days, 'from' | 'to'> {
 	memberId: string;
@@ -30,21 +30,10 @@ interface MessageVersion {
 	body: MessageBody | null;
 }
 
-const PAGE_SIZE = 500;
-
-async function* everyDoc<Doc extends DocumentData>(query: Query<Doc, Doc>, orderBy?: string): AsyncGenerator<QueryDocumentSnapshot<Doc, Doc>> {
-	let page = await readPage(query, { orderBy, size: PAGE_SIZE });
-	yield* page.docs;
-	while (page.next) {
-		page = await readPage(query, { orderBy, size: PAGE_SIZE, cursor: page.next });
-		yield* page.docs;
-	}
-}
-
 async function* versionsIn(org: Org, conversationId: string, days: Days, onlySenderId?: string): AsyncGenerator<MessageVersion> {
 	const messages = whereGiven(org.messages(conversationId), { senderId: onlySenderId });
 	for await (const doc of everyDoc(withinDays(messages, 'createdAt', days), 'createdAt')) {
-		const message = toLoaded(doc.id, doc.data());
+		const message = { ...toLoaded(doc.id, doc.data()), conversationId };
 		const { id: messageId, senderId, kind, createdAt, editedAt, deletedAt } = message;
 		const body = await openMessage(org, message).catch(nullIfUnverified);
 		const changedAt = deletedAt ?? editedAt;

@@ -1,12 +1,12 @@
 import type { ConversationDoc } from '@bim/domain';
 import { DAY_MS, MEDIA_KINDS, SYSTEM_ACTOR_ID, wallClock } from '@bim/domain';
-import type { Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { stageAudit } from '../audit/stage-audit';
 import { commitOnce } from '../core/commit-once';
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
 import { readPage } from '../core/page';
+import { countOf } from '../core/read';
 import type { Handler } from '../core/subject';
 import { latestJob, stageJob } from '../jobs/job';
 import { readOrganisation } from '../organisation/read-organisation';
@@ -17,7 +17,6 @@ import { addUp, expiredMessages, retentionJob } from './purge';
 const MOST_CONVERSATIONS_COUNTED = 2000;
 const COUNTS_AT_ONCE = 40;
 
-const countOf = async (query: Query) => (await query.count().get()).data().count;
 const firstCursor = (days: number) => ({ startedAt: Date.now(), days, conversations: null });
 
 export const previewRetention: Handler<'retention.preview'> = async ({ org }, { days }) => {

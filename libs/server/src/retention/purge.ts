@@ -8,9 +8,9 @@ import { stageAudit } from '../audit/stage-audit';
 import { firestore } from '../core/firebase';
 import type { Org, Writer } from '../core/org';
 import { readPage } from '../core/page';
-import { readAll } from '../core/read-all';
+import { readAll } from '../core/read';
 import type { JobKind } from '../jobs/job';
-import { deleteMedia, stageMediaDeletion } from '../media';
+import { deleteMedia, stageMediaDeletion } from '../media/delete-media';
 import { readOrganisation } from '../organisation/read-organisation';
 import { heldMemberIds, isConversationHeld, stageOriginal } from './held-originals';
 

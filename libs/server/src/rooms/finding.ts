@@ -1,10 +1,10 @@
 import type { RoomView } from '@bim/domain';
-import { forbidden, LIMITS, Refusal, searchKeyFor } from '@bim/domain';
+import { forbidden, LIMITS, searchKeyFor } from '@bim/domain';
 import { compact, uniq } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
-import { readPage } from '../core/page';
+import { readPage, wrongCursor } from '../core/page';
 import type { Handler } from '../core/subject';
 import { listingsOf } from './listing';
 import { readMembers } from './read-members';
@@ -51,7 +51,7 @@ export const getRoom: Handler<'room.get'> = async ({ org }, { conversationId }) 
 
 export const listRoomMembers: Handler<'room.members'> = async ({ org }, { conversationId, cursor = '0' }) => {
 	const { memberIds } = await readRoom(org, conversationId);
-	if (!/^\d+$/.test(cursor)) throw new Refusal('invalid', 'This is not a cursor of this list.', 'cursor');
+	if (!/^\d+$/.test(cursor)) throw wrongCursor();
 	const end = Number(cursor) + LIMITS.listPage;
 	const members = await readMembers(org, memberIds.slice(Number(cursor), end));
 	return { items: members.map(({ id, displayName, email }) => ({ id, displayName, email })), next: end < memberIds.length ? String(end) : null };

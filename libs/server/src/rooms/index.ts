@@ -5,8 +5,6 @@ import { getRoom, listRoomMembers, listRooms, searchOwnRooms } from './finding';
 import { addMembers } from './joining';
 import { leaveRoom, removeMember } from './leaving';
 
-export { leaveAllRooms } from './leaving';
-
 export const rooms: Subject = {
 	handlers: {
 		'room.create': createRoom,

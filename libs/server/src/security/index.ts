@@ -3,10 +3,6 @@ import { reportHeldSecrets } from '../keys/held-secrets';
 import { encryptionStatus, rotateOrganisationKey } from './key-rotation';
 import { resealJob } from './reseal-job';
 
-export { backUp } from './backup/back-up';
-export { restore } from './backup/restore';
-export { rotateMasterSecret } from './secret-rotation';
-
 export const security: Subject = {
 	handlers: { 'encryption.status': encryptionStatus, 'encryption.rotate': rotateOrganisationKey },
 	jobs: [resealJob],

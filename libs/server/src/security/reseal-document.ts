@@ -1,11 +1,11 @@
 import type { Sealed } from '@bim/domain';
-import { MissingKeyError, reseal, UnverifiedError } from '@bim/sealing';
+import { reseal } from '@bim/sealing';
 import { isPlainObject } from 'es-toolkit';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { GrpcStatus } from 'firebase-admin/firestore';
-import { hasCode } from '../core/firebase';
+import { isOvertaken } from '../core/error-codes';
 import type { Org } from '../core/org';
 import type { Keyring } from '../keys/keyring';
+import { isUnverified } from '../keys/unverified';
 import type { SealedKind } from './sealed-kinds';
 
 /** `overtaken`: someone else wrote the document first, so it needs another look. */
@@ -35,8 +35,8 @@ export async function resealDocument(org: Org, keyring: Keyring, kind: SealedKin
 		await snapshot.ref.update(change, precondition);
 		return 'resealed';
 	} catch (error) {
-		if (hasCode(error, GrpcStatus.FAILED_PRECONDITION) || hasCode(error, GrpcStatus.NOT_FOUND)) return 'overtaken';
-		if (!(error instanceof UnverifiedError || error instanceof MissingKeyError)) throw error;
+		if (isOvertaken(error)) return 'overtaken';
+		if (!isUnverified(error)) throw error;
 		console.warn(`A sealed value in ${snapshot.ref.path} could not be verified.`);
 		return 'unverified';
 	}

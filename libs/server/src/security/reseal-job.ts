@@ -4,6 +4,7 @@ import pMap from 'p-map';
 import { stageAudit } from '../audit/stage-audit';
 import { firestore } from '../core/firebase';
 import type { Org } from '../core/org';
+import { countOf } from '../core/read';
 import type { JobKind, StepResult } from '../jobs/job';
 import { LONGEST_FUNCTION_MS } from '../jobs/runner';
 import { KEY_CACHE_MS, keyringOf } from '../keys/keyring';
@@ -38,7 +39,7 @@ export function newPass(version: number, { isFirst = false, quietSince = Date.no
 }
 
 async function countDocuments(org: Org): Promise<number> {
-	return sum(await pMap(SEALED_KINDS, async ({ collection }) => (await documentsAfter(org, collection).count().get()).data().count));
+	return sum(await pMap(SEALED_KINDS, ({ collection }) => countOf(documentsAfter(org, collection))));
 }
 
 async function resealPage(org: Org, kind: SealedKind, { version, afterPath }: Pass) {

@@ -8,7 +8,7 @@ import { webhookBinding } from '../integrations/webhooks/target';
 import type { KeyScope } from '../keys/keyring';
 import type { ChunkDoc } from '../media/chunks';
 import { chunkBinding } from '../media/chunks';
-import { placeOf } from '../messages/stage-message';
+import { placeOf } from '../messages/seal-message';
 import type { OriginalDoc } from '../retention/held-originals';
 import { originalBinding } from '../retention/held-originals';
 import type { StoredCollection } from './walk';

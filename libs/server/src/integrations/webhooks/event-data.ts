@@ -2,7 +2,7 @@ import { toLoaded, unreachable } from '@bim/domain';
 import type { Org } from '../../core/org';
 import { keyringOf } from '../../keys/keyring';
 import { deriveKey } from '../../keys/node-cipher';
-import { openMessage } from '../../messages/stage-message';
+import { openMessage } from '../../messages/seal-message';
 
 /** All that a waiting delivery stores. Its body is made afresh for each attempt, so no copy of a message waits anywhere. */
 export type WebhookEvent =

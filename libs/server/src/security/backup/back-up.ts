@@ -1,6 +1,6 @@
 import { OPERATOR_ACTOR_ID } from '@bim/domain';
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
-import { stageAudit } from '../../audit/stage-audit';
+import { writeAudit } from '../../audit/stage-audit';
 import { firestore } from '../../core/firebase';
 import type { Org } from '../../core/org';
 import { freshKeyring } from '../../keys/keyring';
@@ -36,9 +36,7 @@ async function* framesAt(org: Org, readTime: Timestamp): AsyncGenerator<string> 
 export async function* backUp(org: Org): AsyncGenerator<string> {
 	await freshKeyring(org);
 
-	const batch = firestore().batch();
-	stageAudit(batch, { org, actorId: OPERATOR_ACTOR_ID }, 'backup.create', null);
-	await batch.commit();
+	await writeAudit({ org, actorId: OPERATOR_ACTOR_ID }, 'backup.create', null, {});
 
 	const { readTime } = await org.ref.get();
 	yield* sealArchive({ orgId: org.id, createdAt: readTime.toMillis() }, framesAt(org, readTime));

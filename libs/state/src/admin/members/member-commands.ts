@@ -1,10 +1,10 @@
 import type { DeviceView, MemberDetail, MemberStatus, MemberView } from '@bim/domain';
+import { awaitsInvitation } from '@bim/domain';
 import type { AdminCommand, Desk } from '../desk/desk';
 import { commandOf } from '../desk/desk';
 import { t } from '../desk/words';
 import { addMemberCommand } from './add-member';
 import { editMemberCommand, emailChangeCommand, legalHoldCommand } from './edit-member';
-import { awaitsInvitation } from './member-facts';
 
 type CommandFor = (desk: Desk, member: MemberView) => AdminCommand;
 

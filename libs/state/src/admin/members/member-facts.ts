@@ -1,4 +1,5 @@
 import type { DeviceView, MemberDetail, MemberStatus, MemberView } from '@bim/domain';
+import { awaitsInvitation } from '@bim/domain';
 import type { Desk } from '../desk/desk';
 import type { AdminTone, Fact, Standing } from '../desk/display';
 import { t } from '../desk/words';
@@ -11,12 +12,6 @@ export const departmentNameOf = ({ departments }: Desk, departmentId: string | n
 	departments.find(({ id }) => id === departmentId)?.name ?? t('departments.none');
 
 export const lastSignInOf = (desk: Desk, { lastSignInAt }: MemberView) => (lastSignInAt ? desk.timeOf(lastSignInAt) : t('never'));
-
-/** An active member can be waiting for the mail too, after a change of address. */
-export function awaitsInvitation({ status, invitationError, invitationSentAt, lastSignInAt }: MemberView): boolean {
-	if (status !== 'active') return status === 'invited';
-	return invitationError !== null || (lastSignInAt ?? 0) <= (invitationSentAt ?? 0);
-}
 
 /** Why a member who waits for an invitation has no mail to act on, if that is so. */
 export function invitationProblemOf(member: MemberView): string | undefined {

@@ -1,4 +1,4 @@
-import { memberActions } from '@bim/domain';
+import { ACTIONS } from '@bim/domain';
 import { selectDepartmentName, selectMe, selectOrganisation, useAppSelector, useCall } from '@bim/state';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
@@ -15,7 +15,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
 	const department = useAppSelector((state) => selectDepartmentName(state, me?.departmentId));
 
 	const form = useForm({
-		resolver: zodResolver(memberActions['profile.update'].input),
+		resolver: zodResolver(ACTIONS['profile.update'].input),
 		values: { displayName: me?.displayName ?? '' },
 		resetOptions: { keepDirtyValues: true }
 	});
