@@ -45,6 +45,9 @@ test('departments are case-blind, and take their members along when they go', as
 	await expectRefusal(admin.call('department.merge', { departmentId: field, intoId: field }), 'invalid', { field: 'intoId' });
 	expect(await admin.call('department.merge', { departmentId: field, intoId: sales })).toEqual({ moved: 401 });
 	expect(await sizes()).toEqual([['Sales', 402]]);
+	expect(await auditTrail(admin, { action: 'department.move' })).toMatchObject([
+		{ targetName: 'Field', detail: { after: { department: 'Sales' } } }
+	]);
 	await expectRefusal(invite(admin, { departmentId: field }), 'invalid', { field: 'departmentId' });
 
 	expect(await admin.call('department.delete', { departmentId: sales })).toEqual({ moved: 402 });

@@ -18,6 +18,7 @@ export const AUDIT_ACTIONS = [
 	'profile.update',
 	'department.create',
 	'department.rename',
+	'department.move',
 	'department.merge',
 	'department.delete',
 	'import.start',

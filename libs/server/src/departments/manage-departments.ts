@@ -68,6 +68,9 @@ export async function dissolveDepartment(actor: Actor, action: 'department.merge
 			if (isEmptied) {
 				transaction.delete(org.departments.doc(id));
 				stageAudit(transaction, actor, action, id, { name, moved, into, before: { name }, after: null });
+			} else if (movedBefore === 0) {
+				// Should the rest be cut short, the log still says who moved these people.
+				stageAudit(transaction, actor, 'department.move', id, { name, before: { department: name }, after: { department: into } });
 			}
 			return { moved, isEmptied };
 		});
