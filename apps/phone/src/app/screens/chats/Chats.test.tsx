@@ -46,6 +46,15 @@ test('a draft replaces the preview, and holding a chat pins it or marks it read'
 	expect(row('Ben Ito')).toHaveAccessibleName(/^Ben Ito, Pinned, Draft: about Friday/);
 });
 
+test('no stand-in name shows while a colleague loads, and a long name leaves room for the preview', async () => {
+	const { store } = await show(ChatsScreen, { scene: SCENE.slice(1) });
+	expect(screen.getByTestId('chat')).toHaveAccessibleName(/^Launch, 1 unread, Voice message/);
+
+	await act(async () => store.dispatch(givenMember({ id: 'ben', displayName: 'Benedict Ito-Featherstonehaugh' })));
+	expect(row('Benedict Ito-Featherstonehaugh')).toBeOnTheScreen();
+	expect(row('Launch')).toHaveAccessibleName(/Benedict: Voice message/);
+});
+
 test('with no connection and nothing cached, Chats does not claim to be empty', async () => {
 	await show(ChatsScreen, { scene: [deviceChanged({ hasNetwork: false })] });
 	expect(screen.getByText('No connection')).toBeOnTheScreen();

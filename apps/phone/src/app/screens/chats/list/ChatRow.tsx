@@ -1,9 +1,9 @@
-import { selectIsChatPinned, selectIsMuted, selectLastActivityAt, selectUnreadCount, useAppSelector } from '@bim/state';
+import { selectIsChatPinned, selectIsMuted, selectIsOffline, selectLastActivityAt, selectUnreadCount, useAppSelector } from '@bim/state';
 import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Badge, badgeText, Icon, Text, Touchable } from '../../../componentUI';
+import { Avatar, Badge, badgeText, Icon, SkeletonRows, Text, Touchable } from '../../../componentUI';
 import { useChatIdentity } from '../../conversation/people/useChatIdentity';
 import { menuTriggers } from '../../conversation/row/menu-triggers';
 import { listTimeLabel } from '../../conversation/text/time-labels';
@@ -24,12 +24,14 @@ interface Props extends ChatRowActions {
 export const ChatRow = memo(function ChatRow({ conversationId, isOpen, today, onPick, onOptions }: Props) {
 	const { t } = useTranslation('chat');
 	const styles = useStyles();
-	const { name, avatar } = useChatIdentity(conversationId);
+	const { name, avatar, isLoading } = useChatIdentity(conversationId);
 	const { flag, text } = usePreviewLine(conversationId, avatar.kind === 'group', isOpen);
 	const activeAt = useAppSelector((state) => selectLastActivityAt(state, conversationId));
 	const unread = useAppSelector((state) => selectUnreadCount(state, conversationId));
 	const isMuted = useAppSelector((state) => selectIsMuted(state, conversationId));
 	const isPinned = useAppSelector((state) => selectIsChatPinned(state, conversationId));
+	const isOffline = useAppSelector(selectIsOffline);
+	if (isLoading && !isOffline) return <SkeletonRows count={1} />;
 
 	const time = listTimeLabel(activeAt, today);
 	const prefix = flag ? t(`list.flags.${flag}`) : '';

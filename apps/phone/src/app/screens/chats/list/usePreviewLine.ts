@@ -1,5 +1,6 @@
 import { selectChatPreview, selectDraft, selectMyId, useAppSelector } from '@bim/state';
 import { useTranslation } from 'react-i18next';
+import { shortName } from '../../conversation/people/short-name';
 import { useSender } from '../../conversation/people/useSender';
 import { toOneLine } from '../../conversation/text/rich-text';
 import { summarise } from '../../conversation/text/summary';
@@ -18,6 +19,6 @@ export function usePreviewLine(conversationId: string, isRoom: boolean, isOpen: 
 	const text = summarise(preview);
 	if (preview.status !== 'sent') return { flag: preview.status, text };
 	const isMine = preview.senderId === myId;
-	const namesSender = (isMine || isRoom) && preview.kind !== 'system' && !preview.isDeleted && text !== '';
-	return { text: namesSender ? t('list.from', { name: isMine ? t('people.you') : sender.name, text }) : text };
+	const namesSender = (isMine || (isRoom && !sender.isLoading)) && preview.kind !== 'system' && !preview.isDeleted && text !== '';
+	return { text: namesSender ? t('list.from', { name: isMine ? t('people.you') : shortName(sender.name), text }) : text };
 }

@@ -2,6 +2,7 @@ import { selectTypingIds, useAppSelector, useMembers } from '@bim/state';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../componentUI';
+import { shortName } from '../people/short-name';
 import { useStyles } from './styles';
 
 const MOST_NAMED = 2;
@@ -11,7 +12,7 @@ export const TypingLine = memo(function TypingLine({ conversationId }: { convers
 	const { t } = useTranslation('chat');
 	const styles = useStyles();
 	const typists = useMembers(useAppSelector((state) => selectTypingIds(state, conversationId)));
-	const names = typists.map(({ displayName }) => displayName).join(', ');
+	const names = typists.map(({ displayName }) => shortName(displayName)).join(', ');
 	const label = typists.length > MOST_NAMED ? t('conversation.typingMany') : t('conversation.typing', { names, count: typists.length });
 	return (
 		<Text variant="caption" aria-live="polite" numberOfLines={1} style={styles.typing}>

@@ -10,5 +10,6 @@ export function useChatIdentity(conversationId: string) {
 
 	const name = roomName ?? partner?.displayName ?? i18n.t('chat:conversation.title');
 	const kind = roomName ? 'group' : partner?.role === 'bot' ? 'bot' : 'person';
-	return { name, partner, presence, avatar: { name, kind, avatarUrl: partner?.avatarUrl, online: presence?.isOnline } as const };
+	const isLoading = !!partnerId && !partner;
+	return { name, isLoading, partner, presence, avatar: { name, kind, avatarUrl: partner?.avatarUrl, online: presence?.isOnline } as const };
 }
