@@ -25,7 +25,7 @@ test('a change names the fields that differ, and its details give both sides', (
 
 test('a refused sign-in says why', () => {
 	const entry = entryOf('signin.refused', { device: 'Pixel', reason: 'suspended' });
-	expect(auditSentence(entry)).toBe('Ada was refused a sign-in on Pixel: they are suspended');
+	expect(auditSentence(entry)).toBe('Ada was refused a sign-in from Pixel: they are suspended');
 });
 
 test.each(['{{target}}', '$t(empty)', '<b>$&</b>'])('the name %s stays text', (actorName) => {

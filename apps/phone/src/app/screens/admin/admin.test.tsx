@@ -1,4 +1,5 @@
 import { Refusal } from '@bim/domain';
+import { deviceChanged } from '@bim/state';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
@@ -42,6 +43,17 @@ async function open(section, answers = {}) {
 	await press(new RegExp(`^${section}`));
 	return { ...rendered, inputsOf: (name) => rendered.call.mock.calls.filter(([action]) => action === name).map(([, input]) => input) };
 }
+
+test('what could not be read offline loads by itself once the connection is back', async () => {
+	const list = jest.fn().mockRejectedValue(new Error('No network'));
+	const { store } = await open('Rooms', { 'room.list': list });
+	await screen.findByRole('button', { name: 'Try again' });
+	await act(async () => store.dispatch(deviceChanged({ hasNetwork: false })));
+
+	list.mockResolvedValue(pageOf());
+	await act(async () => store.dispatch(deviceChanged({ hasNetwork: true })));
+	expect(await screen.findByText('No rooms found')).toBeOnTheScreen();
+});
 
 test('adding a member marks every faulty field, asks about a former address, and returns to the list', async () => {
 	const add = ({ former }) =>

@@ -1,6 +1,7 @@
-import { AdminDeskProvider, useReread } from '@bim/state';
+import { AdminDeskProvider, selectIsOffline, useAppSelector, useReread } from '@bim/state';
 import { useFocusEffect } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback } from 'react';
 import { SkeletonRows, toast } from '../../componentUI';
 import { AuditScreen } from './Audit';
 import { DashboardScreen } from './Dashboard';
@@ -20,8 +21,10 @@ import { SecurityScreen } from './Security';
 const Stack = createNativeStackNavigator<AdminRoutes>();
 
 export function AdminNavigator() {
-	// The tab stays mounted while the admin chats.
-	useFocusEffect(useReread());
+	const reread = useReread();
+	const isOffline = useAppSelector(selectIsOffline);
+	// The tab stays mounted while the admin chats, and while the connection is away.
+	useFocusEffect(useCallback(() => void (isOffline || reread()), [isOffline, reread]));
 
 	return (
 		<AdminDeskProvider notices={toast} fallback={<SkeletonRows />}>

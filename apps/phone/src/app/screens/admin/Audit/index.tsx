@@ -3,7 +3,7 @@ import { auditSentence, useAuditFacets, useDesk, useGrowingList, useVerification
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Chip, EmptyState, Screen } from '../../../componentUI';
+import { Avatar, Banner, Button, Chip, EmptyState, Screen } from '../../../componentUI';
 import { useCommandSheet } from '../parts/Commands';
 import { CopyBox } from '../parts/Details';
 import { ChipBar, ListRow, ServerList } from '../parts/Lists';
@@ -62,6 +62,7 @@ export function AuditScreen({ route }: AdminScreenProps<'audit'>) {
 			>
 				{(entry) => (
 					<ListRow
+						leading={<Avatar name={entry.actorName} size={32} />}
 						title={auditSentence(entry)}
 						titleLines={0}
 						notes={[`${timeOf(entry.at)} · ${entry.action}`]}

@@ -1,7 +1,7 @@
 import type { DepartmentView } from '@bim/domain';
 import { commandOf, createDepartmentCommand, departmentCommands, useAnswer, useDesk } from '@bim/state';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Icon, Screen } from '../../../componentUI';
+import { Avatar, EmptyState, Icon, Screen } from '../../../componentUI';
 import { CommandIcon, useCommandSheet } from '../parts/Commands';
 import { ListRow, ServerList } from '../parts/Lists';
 import type { AdminScreenProps } from '../routes';
@@ -27,6 +27,7 @@ export function DepartmentsScreen({ navigation }: AdminScreenProps<'departments'
 			<ServerList list={{ ...reading, items: reading.answer?.items }} empty={empty}>
 				{(department) => (
 					<ListRow
+						leading={<Avatar name={department.name} />}
 						title={department.name}
 						notes={[t('departments.size', { count: department.memberCount })]}
 						trailing={<Icon name="dots-horizontal" tone="muted" />}

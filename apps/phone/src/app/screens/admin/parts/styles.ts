@@ -5,7 +5,7 @@ import { themedStyles } from '../../../theme';
 export const useStyles = themedStyles((palette) => ({
 	row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 	words: { flex: 1, gap: 2 },
-	search: { marginHorizontal: space.gutter, marginTop: space.sm },
+	search: { marginHorizontal: space.gutter, marginTop: space.sm, marginBottom: space.xxs },
 	chipBar: { flexGrow: 0, flexShrink: 0 },
 	chips: { gap: space.sm, paddingHorizontal: space.gutter },
 	listEnd: { margin: space.xl },
