@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { consolePalettes, initialFills, palettes, signInPalette } from '.';
+import { avatarFills, consolePalettes, palettes, signInPalette } from '.';
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -19,7 +19,7 @@ const unreadablePairs = (palette, textsByGround) =>
 		texts.filter((text) => contrast(palette[text], palette[ground]) < 4.5).map((text) => `${text} on ${ground}`)
 	);
 
-const EVERYDAY = ['strong', 'text', 'muted', 'accentText', 'dangerText', 'successText', 'link'];
+const EVERYDAY = ['strong', 'text', 'muted', 'accentText', 'dangerText', 'warningText', 'successText', 'link'];
 const under = (text, grounds) => Object.fromEntries(grounds.map((ground) => [ground, [text]]));
 
 test('the measure agrees with known ratios', () => {
@@ -38,8 +38,8 @@ describe.each(['light', 'dark'])('in the %s theme, text keeps a contrast of 4.5'
 			accentTint: ['strong', 'muted', 'accentText'],
 			mentionFill: ['link'],
 			highlight: ['strong', 'text'],
-			...under('onAccent', ['accent', 'danger', 'groupAvatar', 'voicePill', 'voiceButton', 'offline']),
-			...under('onFill', ['successFill', 'warningFill', 'errorFill'])
+			...under('onAccent', ['accent', 'danger', 'voicePill', 'voiceButton', 'offline']),
+			...under('strong', ['successFill', 'warningFill', 'errorFill'])
 		};
 		expect(unreadablePairs(palettes[theme], textsByGround)).toEqual([]);
 	});
@@ -58,19 +58,18 @@ describe.each(['light', 'dark'])('in the %s theme, text keeps a contrast of 4.5'
 });
 
 test('an initial keeps a contrast of 4.5 on each of its grounds', () => {
-	expect(initialFills.filter((fill) => contrast(fill, palettes.light.onAccent) < 4.5)).toEqual([]);
+	expect(avatarFills.filter((fill) => contrast(fill, palettes.light.onAccent) < 4.5)).toEqual([]);
 });
 
 test('text on Sign-in keeps a contrast of 4.5 down the gradient', () => {
-	const { ground, button, buttonIdle } = signInPalette;
+	const { ground, button } = signInPalette;
 	const colours = {
 		...signInPalette,
 		middle: ground[1],
 		foot: ground[2],
 		buttonEnd: button[1],
-		idle: buttonIdle[0],
 		label: palettes.light.onAccent
 	};
-	const textsByGround = { field: ['text', 'placeholder'], middle: ['hint', 'error'], foot: ['text'], ...under('label', ['buttonEnd', 'idle']) };
+	const textsByGround = { field: ['text', 'placeholder'], middle: ['hint', 'error'], foot: ['text'], ...under('label', ['buttonEnd']) };
 	expect(unreadablePairs(colours, textsByGround)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+export * from './avatar';
 export * from './console-palette';
 export * from './mark';
 export * from './phone-palette';

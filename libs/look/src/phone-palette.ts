@@ -3,16 +3,11 @@ const inBothThemes = {
 	onAccent: '#ffffff',
 	danger: '#c61e1b',
 	online: '#42a869',
-	groupAvatar: '#c35305',
 	mentionBar: '#f0b132',
 	mentionWash: '#f0b1321a',
 	voiceButton: '#505cdc',
 	offline: '#3f454b',
-	scrim: '#00000080',
-	successFill: '#b6e1c6',
-	errorFill: '#efc3ca',
-	warningFill: '#fbe3ad',
-	onFill: '#070709'
+	scrim: '#00000080'
 };
 
 const light = {
@@ -32,7 +27,11 @@ const light = {
 	accentText: '#4f56d6',
 	accentTint: '#ecedfc',
 	dangerText: '#c61e1b',
+	warningText: '#a84604',
 	successText: '#14713d',
+	errorFill: '#efc3ca',
+	warningFill: '#fdeec9',
+	successFill: '#b6e1c6',
 	link: '#005fc2',
 	sender: '#117c61',
 	mentionFill: '#d1e0ff',
@@ -59,7 +58,11 @@ const dark: Palette = {
 	accentText: '#8a90ea',
 	accentTint: '#25274a',
 	dangerText: '#f0706d',
+	warningText: '#f2a25c',
 	successText: '#5fc98a',
+	errorFill: '#5e2429',
+	warningFill: '#453713',
+	successFill: '#1c4a30',
 	link: '#74b9ff',
 	sender: '#17ac86',
 	mentionFill: '#3b426e',
@@ -69,14 +72,10 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
-/** Grounds for a person's initial, in both themes. Orange is kept for rooms, and the accent for bots. */
-export const initialFills = ['#677686', '#1f6fc5', '#0e7c86', '#2e7d4f', '#8a6d12', '#b8434f', '#b03a86', '#8048c7'];
-
 /** Sign-in looks the same in both themes. */
 export const signInPalette = {
 	ground: ['#f0edfd', '#beb5f8', '#9774fa'],
 	button: ['#501794', '#3e70a1'],
-	buttonIdle: ['#6f6f7a', '#6f6f7a'],
 	text: '#070709',
 	hint: '#474747',
 	field: '#f6f6f6',

@@ -1,4 +1,4 @@
-import { mark } from '@bim/look';
+import { avatarFillOf, mark } from '@bim/look';
 import type { AdminTone, Standing } from '@bim/state';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -43,7 +43,11 @@ export function Notice({ tone, action, children }: { tone: AdminTone; action?: R
 export function Avatar({ name }: { name: string }) {
 	const [initial] = name;
 	return (
-		<span aria-hidden className="grid size-9 shrink-0 place-items-center rounded-full bg-active font-semibold text-accent-ink uppercase">
+		<span
+			aria-hidden
+			className="grid size-9 shrink-0 place-items-center rounded-full font-semibold text-white uppercase"
+			style={{ backgroundColor: avatarFillOf(name) }}
+		>
 			{initial}
 		</span>
 	);

@@ -5,3 +5,6 @@ export const bareInput = { flex: 1, minWidth: 0, outlineStyle: 'solid', outlineW
 
 /** Keeps content in a readable column on tablets and in browsers. */
 export const column = (maxWidth: number) => ({ width: '100%', maxWidth, alignSelf: 'center' }) satisfies ViewStyle;
+
+/** The column that a screen's header and content share. */
+export const screenColumn = column(680);

@@ -1,7 +1,6 @@
 import { avatarMediaId } from '@bim/domain';
-import { initialFills } from '@bim/look';
+import { avatarFillOf } from '@bim/look';
 import { useMediaUri } from '@bim/state';
-import { sumBy } from 'es-toolkit';
 import { Image } from 'expo-image';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +18,6 @@ interface Props {
 	online?: boolean;
 }
 
-const fillOf = (name: string) => ({ backgroundColor: initialFills[sumBy(Array.from(name), (letter) => letter.charCodeAt(0)) % initialFills.length] });
-
 function Photo({ mediaId }: { mediaId: string }) {
 	const uri = useMediaUri(mediaId);
 	// expo-image's disk cache would keep the opened photo after a sign-out.
@@ -35,7 +32,14 @@ export const Avatar = memo(function Avatar({ name, avatarUrl, size = 40, kind = 
 
 	return (
 		<View style={{ width: size, height: size }}>
-			<View aria-hidden style={[styles.circle, kind === 'person' ? fillOf(name) : styles[kind]]}>
+			<View
+				aria-hidden
+				style={[
+					styles.face,
+					kind === 'bot' ? styles.bot : { backgroundColor: avatarFillOf(name) },
+					kind === 'group' && { borderRadius: size * 0.3 }
+				]}
+			>
 				{kind === 'person' ? (
 					<Text allowFontScaling={false} selectable={false} style={[styles.initial, { fontSize: size * 0.42 }]}>
 						{initial?.toUpperCase()}

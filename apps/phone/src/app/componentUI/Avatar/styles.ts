@@ -2,8 +2,7 @@ import { radius } from '@bim/look';
 import { themedStyles } from '../../theme';
 
 export const useStyles = themedStyles((palette) => ({
-	circle: { flex: 1, borderRadius: radius.round, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-	group: { backgroundColor: palette.groupAvatar },
+	face: { flex: 1, borderRadius: radius.round, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
 	bot: { backgroundColor: palette.accent },
 	initial: { color: palette.onAccent, fontWeight: '600' },
 	dot: {

@@ -9,11 +9,11 @@ import { Touchable } from '../Touchable';
 import { styles } from './styles';
 
 const KINDS = {
-	info: { icon: 'information-outline', fill: 'accentTint', tone: 'strong' },
-	success: { icon: 'check-circle-outline', fill: 'successFill', tone: 'onFill' },
-	warning: { icon: 'alert-outline', fill: 'warningFill', tone: 'onFill' },
-	error: { icon: 'alert-circle-outline', fill: 'errorFill', tone: 'onFill' }
-} satisfies Record<string, { icon: IconName; fill: Tone; tone: Tone }>;
+	info: { icon: 'information-outline', fill: 'accentTint' },
+	success: { icon: 'check-circle-outline', fill: 'successFill' },
+	warning: { icon: 'alert-outline', fill: 'warningFill' },
+	error: { icon: 'alert-circle-outline', fill: 'errorFill' }
+} satisfies Record<string, { icon: IconName; fill: Tone }>;
 
 interface Props {
 	kind?: keyof typeof KINDS;
@@ -24,16 +24,16 @@ interface Props {
 
 export function Banner({ kind = 'info', message, action, style }: Props) {
 	const palette = usePalette();
-	const { icon, fill, tone } = KINDS[kind];
+	const { icon, fill } = KINDS[kind];
 	return (
 		<View role={kind === 'error' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: palette[fill] }, style]}>
-			<Icon name={icon} tone={tone} />
-			<Text tone={tone} style={styles.message}>
+			<Icon name={icon} tone="strong" />
+			<Text tone="strong" style={styles.message}>
 				{message}
 			</Text>
 			{action && (
 				<Touchable onPress={() => action.onPress()} style={styles.action}>
-					<Text tone={tone} weight="700" centered style={styles.actionLabel}>
+					<Text tone="strong" weight="700" centered style={styles.actionLabel}>
 						{action.label}
 					</Text>
 				</Touchable>

@@ -2,7 +2,7 @@ import { radius, space, TOUCH_TARGET } from '@bim/look';
 import { themedStyles } from '../../theme';
 
 export const useStyles = themedStyles((palette) => ({
-	target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: 260, justifyContent: 'center' },
+	target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, maxWidth: 260, paddingVertical: space.xxs, justifyContent: 'center' },
 	chip: {
 		flexDirection: 'row',
 		alignItems: 'center',

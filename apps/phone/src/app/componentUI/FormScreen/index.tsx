@@ -18,7 +18,7 @@ interface Props extends ScreenFrameProps {
 export function FormScreen({ footer, children, ...screenProps }: Props) {
 	const { homeBar, tabBar } = useBottomClearance();
 	return (
-		<Screen backdrop {...screenProps}>
+		<Screen backdrop fullWidth {...screenProps}>
 			<KeyboardAwareScrollView bottomOffset={FIELD_CLEARANCE} keyboardShouldPersistTaps="handled">
 				<View style={styles.content}>{children}</View>
 			</KeyboardAwareScrollView>

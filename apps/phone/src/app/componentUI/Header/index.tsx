@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { screenColumn } from '../../theme/shared-styles';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useStyles } from './styles';
@@ -24,16 +25,18 @@ export function Header({ title, actions, onBack, tab, children }: HeaderProps) {
 	const hasArrow = !tab && onBack !== null;
 
 	return (
-		<View style={[styles.header, !tab && styles.ruled, !hasArrow && styles.indented]}>
-			{hasArrow && <IconButton icon="arrow-left" tone="strong" label={t('back')} onPress={onBack ?? (() => navigation.goBack())} />}
-			<View style={styles.middle}>
-				{children ?? (
-					<Text role="heading" variant={tab ? 'hero' : 'header'} numberOfLines={1}>
-						{title}
-					</Text>
-				)}
+		<View style={!tab && styles.ruled}>
+			<View style={[styles.header, !children && screenColumn, !hasArrow && styles.indented]}>
+				{hasArrow && <IconButton icon="arrow-left" tone="strong" label={t('back')} onPress={onBack ?? (() => navigation.goBack())} />}
+				<View style={styles.middle}>
+					{children ?? (
+						<Text role="heading" variant={tab ? 'hero' : 'header'} numberOfLines={1}>
+							{title}
+						</Text>
+					)}
+				</View>
+				{actions}
 			</View>
-			{actions}
 		</View>
 	);
 }

@@ -17,6 +17,6 @@ export const useStyles = themedStyles((palette) => ({
 	},
 	label: { flexGrow: 1, flexShrink: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.lg },
 	words: { flexGrow: 1, flexShrink: 1 },
-	value: { maxWidth: '50%', textAlign: 'right' },
+	value: { maxWidth: '50%', paddingVertical: space.sm, textAlign: 'right' },
 	browserSwitch: { height: 24 }
 }));

@@ -6,7 +6,7 @@ import { useStyles } from './styles';
 
 const FACES = [
 	{ score: 1, icon: 'emoticon-cry-outline', tone: 'dangerText' },
-	{ score: 2, icon: 'emoticon-sad-outline', tone: 'groupAvatar' },
+	{ score: 2, icon: 'emoticon-sad-outline', tone: 'warningText' },
 	{ score: 3, icon: 'emoticon-neutral-outline', tone: 'muted' },
 	{ score: 4, icon: 'emoticon-happy-outline', tone: 'accentText' },
 	{ score: 5, icon: 'emoticon-excited-outline', tone: 'successText' }

@@ -7,6 +7,7 @@ import { AdminNavigator } from '../../screens/admin';
 import { ChatsScreen } from '../../screens/chats';
 import { SettingsScreen } from '../../screens/settings/Settings';
 import { usePalette } from '../../theme';
+import { useIsWide } from '../../theme/useIsWide';
 import type { TabRoutes } from '../routes';
 import { useNotificationTaps } from '../useNotificationTaps';
 import { TabIcon } from './TabIcon';
@@ -19,17 +20,21 @@ export function Tabs() {
 	const palette = usePalette();
 	const { bottom } = useSafeAreaInsets();
 	const isAdmin = useAppSelector(selectIsAdmin);
+	const isWide = useIsWide();
 	useNotificationTaps();
 
+	const placement: BottomTabNavigationOptions = isWide
+		? { tabBarPosition: 'left', tabBarVariant: 'material', tabBarActiveBackgroundColor: palette.accentTint }
+		: { tabBarHideOnKeyboard: true, tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }] };
+
 	const optionsOf = (name: keyof TabRoutes): BottomTabNavigationOptions => ({
+		...placement,
 		title: t(`tabs.${name}`),
 		headerShown: false,
 		tabBarAccessibilityLabel: t(`tabs.${name}`),
-		tabBarHideOnKeyboard: true,
 		tabBarLabelPosition: 'below-icon',
 		tabBarActiveTintColor: palette.strong,
 		tabBarInactiveTintColor: palette.tabIdle,
-		tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
 		tabBarLabelStyle: styles.label,
 		tabBarIcon: ({ focused }) => <TabIcon name={name} focused={focused} />
 	});

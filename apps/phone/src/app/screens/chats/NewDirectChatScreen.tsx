@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { MemberDirectory } from '../../components/MemberDirectory';
 import { Screen } from '../../componentUI';
 import { usePalette } from '../../theme';
@@ -14,9 +14,7 @@ export function NewDirectChatScreen() {
 	const spinner = <ActivityIndicator aria-label={t('common:loading')} color={palette.accentText} style={styles.headerAction} />;
 	return (
 		<Screen aboveKeyboard title={t('list.newDirect')} actions={isOpening && spinner}>
-			<View style={styles.column}>
-				<MemberDirectory onPick={({ id }) => open(id)} />
-			</View>
+			<MemberDirectory onPick={({ id }) => open(id)} />
 		</Screen>
 	);
 }

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { EmptyState, Header, IconButton, Screen } from '../../componentUI';
 import type { TabRoutes } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/routes';
-import { useIsWide, useShowConversation } from '../../navigation/useShowConversation';
+import { useShowConversation } from '../../navigation/useShowConversation';
+import { useIsWide } from '../../theme/useIsWide';
 import { ConversationBody } from '../conversation/ConversationBody';
 import { ConversationHeader } from '../conversation/ConversationHeader';
 import { ChatsHome } from './ChatsHome';
@@ -50,7 +51,7 @@ export function ChatsScreen({ route: { params } }: BottomTabScreenProps<TabRoute
 	}
 
 	return (
-		<Screen header={null}>
+		<Screen fullWidth header={null}>
 			<View style={styles.panes}>
 				<View style={styles.listPane}>
 					{header}

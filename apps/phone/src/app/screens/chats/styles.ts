@@ -1,14 +1,12 @@
 import { radius, space } from '@bim/look';
 import { themedStyles } from '../../theme';
-import { column } from '../../theme/shared-styles';
 
 export const useStyles = themedStyles((palette) => ({
 	fill: { flex: 1 },
-	column: { ...column(720), flex: 1 },
 	panes: { flex: 1, flexDirection: 'row' },
 	listPane: { width: '30%', minWidth: 300, maxWidth: 400, borderRightWidth: 1, borderRightColor: palette.hairline },
 	headerAction: { marginRight: space.xs },
-	search: { marginHorizontal: space.xl, marginBottom: space.sm },
+	search: { marginHorizontal: space.xl, marginVertical: space.xs },
 	searchInside: {
 		flexDirection: 'row',
 		alignItems: 'center',

@@ -2,7 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Screen } from '../../componentUI';
 import type { ScreenProps } from '../../navigation/routes';
-import { useIsWide, useShowConversation } from '../../navigation/useShowConversation';
+import { useShowConversation } from '../../navigation/useShowConversation';
+import { useIsWide } from '../../theme/useIsWide';
 import { ConversationBody } from './ConversationBody';
 import { ConversationHeader } from './ConversationHeader';
 
@@ -15,7 +16,7 @@ export function ConversationScreen({ route: { params } }: ScreenProps<'Conversat
 	useFocusEffect(useCallback(() => void (isWide && showConversation(conversationId)), [isWide, showConversation, conversationId]));
 
 	return (
-		<Screen header={<ConversationHeader conversationId={conversationId} />}>
+		<Screen fullWidth header={<ConversationHeader conversationId={conversationId} />}>
 			<ConversationBody key={conversationId} place={params} />
 		</Screen>
 	);

@@ -15,7 +15,7 @@ export function LocationScreen({ route: { params: location } }: ScreenProps<'Loc
 	const openInMaps = () => void Linking.openURL(mapsLink(location)).catch(toast.failure);
 
 	return (
-		<Screen title={t('location.title')}>
+		<Screen fullWidth title={t('location.title')}>
 			<View style={styles.map} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
 				{area && <PinMap {...location} width={area.width} height={area.height} />}
 			</View>

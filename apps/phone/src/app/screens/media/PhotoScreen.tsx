@@ -2,10 +2,11 @@ import { useMedia } from '@bim/state';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { ErrorState, Screen } from '../../componentUI';
+import { ErrorState } from '../../componentUI';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePalette } from '../../theme';
 import { styles } from './styles';
+import { ViewerScreen } from './ViewerScreen';
 import { Zoomable } from './Zoomable';
 
 export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>) {
@@ -15,7 +16,7 @@ export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>) {
 	const thumbnail = useMedia(params.mediaId, { rendition: 'thumbnail' });
 
 	return (
-		<Screen backdrop title={t('photo.title')}>
+		<ViewerScreen title={t('photo.title')}>
 			{failure ? (
 				<ErrorState message={failure.message} onRetry={retry} />
 			) : (
@@ -34,6 +35,6 @@ export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>) {
 					{!uri && <ActivityIndicator size="large" color={accentText} aria-label={t('common:loading')} />}
 				</View>
 			)}
-		</Screen>
+		</ViewerScreen>
 	);
 }

@@ -5,10 +5,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/media/ProgressBar';
-import { EmptyState, ErrorState, Screen, Text, toast } from '../../componentUI';
+import { EmptyState, ErrorState, Text, toast } from '../../componentUI';
 import type { ScreenProps } from '../../navigation/routes';
 import { openInAnotherApp } from '../../platform/media-file';
 import { styles } from './styles';
+import { ViewerScreen } from './ViewerScreen';
 
 /** Mounted once the file is there, since in a browser a player that changes its source stops at the next render. */
 function Player({ uri }: { uri: string }) {
@@ -45,12 +46,12 @@ export function VideoScreen({ route: { params } }: ScreenProps<'Video'>) {
 	const { t } = useTranslation('media');
 	const { uri, progress, failure, retry } = useMedia(params.mediaId, { isLarge: true });
 	return (
-		<Screen backdrop title={t('video.title')}>
+		<ViewerScreen title={t('video.title')}>
 			{failure ? (
 				<ErrorState message={failure.message} onRetry={retry} />
 			) : (
 				<View style={styles.stage}>{uri ? <Player key={uri} uri={uri} /> : <Download progress={progress} />}</View>
 			)}
-		</Screen>
+		</ViewerScreen>
 	);
 }

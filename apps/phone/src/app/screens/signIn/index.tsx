@@ -3,9 +3,11 @@ import { useSignIn } from '@bim/state';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Text } from '../../componentUI';
 import { Mark } from '../../components/Mark';
 import { useSession } from '../../contexts/session';
 import { onDismissKey } from '../../platform/dismiss-key';
@@ -19,6 +21,7 @@ import { styles } from './styles';
 const BUTTON_CLEARANCE = 120;
 
 export function SignInScreen({ endedByServer }: { endedByServer: boolean }) {
+	const { t } = useTranslation();
 	const flow = useSignIn(useSession());
 	const { step } = flow;
 	const goBack = useEffectEvent(flow.changeEmail);
@@ -34,6 +37,9 @@ export function SignInScreen({ endedByServer }: { endedByServer: boolean }) {
 						<View style={styles.content}>
 							<View style={styles.mark}>
 								<Mark size={64} color={signInPalette.button[0]} />
+								<Text variant="label" style={styles.appName}>
+									{t('appName')}
+								</Text>
 							</View>
 							{step === 'email' && <EmailStep flow={flow} endedByServer={endedByServer} />}
 							{step === 'password' && <PasswordStep flow={flow} />}

@@ -7,7 +7,8 @@ const CONTROL_HEIGHT = 50;
 export const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	content: { ...column(420), padding: space.xxl, paddingTop: 64, gap: space.xl },
-	mark: { alignItems: 'center' },
+	mark: { alignItems: 'center', gap: space.xxs },
+	appName: { color: signInPalette.button[0] },
 	heading: { gap: space.sm, marginBottom: space.lg },
 	title: { fontSize: fontSize.display, lineHeight: 30 },
 	subtitle: { color: signInPalette.hint },

@@ -41,24 +41,22 @@ export function ForwardMessageScreen({ route: { params } }: ScreenProps<'Forward
 
 	return (
 		<Screen aboveKeyboard title={t('forward.title')}>
-			<View style={styles.column}>
-				<View style={styles.top}>
-					<View style={styles.subject}>
-						<Text numberOfLines={2}>{summariseMessage(message)}</Text>
-					</View>
-					<Choice label={t('forward.where')} options={sources} value={source} onChange={setSource} layout="chips" />
+			<View style={styles.top}>
+				<View style={styles.subject}>
+					<Text numberOfLines={2}>{summariseMessage(message)}</Text>
 				</View>
-				{source === 'chats' ? (
-					<>
-						<SearchBox value={query} onChangeText={setQuery} placeholder={t('list.search')} style={styles.search} />
-						<ChatList query={query.trim()} onPick={pickChat} />
-					</>
-				) : (
-					<MemberDirectory
-						onPick={({ id, displayName }) => void forwardTo(displayName, () => dispatch(openDirectChat(id))).catch(toast.failure)}
-					/>
-				)}
+				<Choice label={t('forward.where')} options={sources} value={source} onChange={setSource} layout="chips" />
 			</View>
+			{source === 'chats' ? (
+				<>
+					<SearchBox value={query} onChangeText={setQuery} placeholder={t('list.search')} style={styles.search} />
+					<ChatList query={query.trim()} onPick={pickChat} />
+				</>
+			) : (
+				<MemberDirectory
+					onPick={({ id, displayName }) => void forwardTo(displayName, () => dispatch(openDirectChat(id))).catch(toast.failure)}
+				/>
+			)}
 		</Screen>
 	);
 }

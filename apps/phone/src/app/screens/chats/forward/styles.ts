@@ -1,9 +1,7 @@
 import { radius, space } from '@bim/look';
 import { themedStyles } from '../../../theme';
-import { column } from '../../../theme/shared-styles';
 
 export const useStyles = themedStyles((palette) => ({
-	column: { ...column(720), flex: 1 },
 	top: { gap: space.xs, paddingHorizontal: space.gutter, paddingTop: space.lg, marginBottom: -space.xs },
 	subject: {
 		padding: space.md,

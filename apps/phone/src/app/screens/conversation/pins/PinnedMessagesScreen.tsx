@@ -53,14 +53,12 @@ export function PinnedMessagesScreen({ route }: ScreenProps<'PinnedMessages'>) {
 		if (isLoading) return <SkeletonRows count={3} />;
 		if (pinnedIds.length === 0) return <EmptyState icon="pin-outline" title={t('pins.emptyTitle')} description={t('pins.emptyDescription')} />;
 		return (
-			<View style={styles.column}>
-				<FlashList
-					data={latestFirst}
-					CellRendererComponent={ListCell}
-					keyExtractor={(id) => id}
-					renderItem={({ item }) => <Pin conversationId={conversationId} messageId={item} />}
-				/>
-			</View>
+			<FlashList
+				data={latestFirst}
+				CellRendererComponent={ListCell}
+				keyExtractor={(id) => id}
+				renderItem={({ item }) => <Pin conversationId={conversationId} messageId={item} />}
+			/>
 		);
 	}
 

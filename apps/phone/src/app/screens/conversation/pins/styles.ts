@@ -1,12 +1,10 @@
 import { radius, space, TOUCH_TARGET } from '@bim/look';
 import { themedStyles } from '../../../theme';
-import { column } from '../../../theme/shared-styles';
 
 export const useStyles = themedStyles((palette) => ({
 	bar: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xxs, borderBottomWidth: 1, borderBottomColor: palette.hairline },
 	latest: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xl, minHeight: TOUCH_TARGET, paddingLeft: space.gutter },
-	texts: { flex: 1 },
-	column: { ...column(720), flex: 1 },
+	texts: { flex: 1, paddingVertical: space.xxs },
 	pin: {
 		flexDirection: 'row',
 		alignItems: 'center',

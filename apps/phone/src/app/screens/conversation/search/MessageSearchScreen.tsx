@@ -3,7 +3,7 @@ import { useMessageSearch } from '@bim/state';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { ListCell } from '../../../components/ListCell';
 import { EmptyState, Screen, SearchBox, SkeletonRows } from '../../../componentUI';
@@ -69,17 +69,15 @@ export function MessageSearchScreen({ route: { params } }: ScreenProps<'MessageS
 
 	return (
 		<Screen aboveKeyboard title={t('search.title')}>
-			<View style={styles.column}>
-				<SearchBox
-					autoFocus
-					value={query}
-					onChangeText={setQuery}
-					placeholder={t(isEverywhere ? 'search.everywhere' : 'conversation.search')}
-					style={styles.box}
-				/>
-				<SearchProgress {...search} />
-				{renderHits()}
-			</View>
+			<SearchBox
+				autoFocus
+				value={query}
+				onChangeText={setQuery}
+				placeholder={t(isEverywhere ? 'search.everywhere' : 'conversation.search')}
+				style={styles.box}
+			/>
+			<SearchProgress {...search} />
+			{renderHits()}
 		</Screen>
 	);
 }

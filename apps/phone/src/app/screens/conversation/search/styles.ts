@@ -1,9 +1,7 @@
 import { radius, space, TOUCH_TARGET } from '@bim/look';
 import { themedStyles } from '../../../theme';
-import { column } from '../../../theme/shared-styles';
 
 export const useStyles = themedStyles((palette) => ({
-	column: { ...column(720), flex: 1 },
 	box: { marginHorizontal: space.gutter, marginTop: space.md },
 	grow: { flex: 1 },
 	progress: { paddingHorizontal: space.gutter, paddingTop: space.xxs },

@@ -36,15 +36,13 @@ export function RoomDetailsScreen({ route }: ScreenProps<'RoomDetails'>) {
 			</View>
 		);
 		return (
-			<View style={styles.column}>
-				<FlashList
-					data={room.memberIds}
-					keyExtractor={(memberId) => memberId}
-					renderItem={({ item }) => <MemberRow room={room} memberId={item} mayManage={mayManage} />}
-					ListHeaderComponent={header}
-					contentContainerStyle={styles.list}
-				/>
-			</View>
+			<FlashList
+				data={room.memberIds}
+				keyExtractor={(memberId) => memberId}
+				renderItem={({ item }) => <MemberRow room={room} memberId={item} mayManage={mayManage} />}
+				ListHeaderComponent={header}
+				contentContainerStyle={styles.list}
+			/>
 		);
 	}
 

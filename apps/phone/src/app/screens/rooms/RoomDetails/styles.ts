@@ -1,9 +1,7 @@
 import { radius, space } from '@bim/look';
 import { themedStyles } from '../../../theme';
-import { column } from '../../../theme/shared-styles';
 
 export const useStyles = themedStyles((palette) => ({
-	column: { ...column(640), flex: 1 },
 	list: { padding: space.xl },
 	header: { gap: space.lg, paddingBottom: space.sm },
 	summary: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },

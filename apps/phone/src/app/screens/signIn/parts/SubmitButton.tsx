@@ -7,17 +7,15 @@ import { styles } from '../styles';
 
 interface Props {
 	label: string;
-	/** Until then the button is grey, and pressing it says what is missing. */
-	isReady: boolean;
 	isBusy?: boolean;
 	onPress: () => void;
 }
 
-export function SubmitButton({ label, isReady, isBusy, onPress }: Props) {
+export function SubmitButton({ label, isBusy, onPress }: Props) {
 	const { onAccent } = usePalette();
 	return (
 		<Touchable aria-busy={isBusy} disabled={isBusy} onPress={onPress}>
-			<LinearGradient colors={isReady ? signInPalette.button : signInPalette.buttonIdle} start={[0, 0]} end={[1, 0]} style={styles.submit}>
+			<LinearGradient colors={signInPalette.button} start={[0, 0]} end={[1, 0]} style={styles.submit}>
 				{isBusy && <ActivityIndicator aria-hidden color={onAccent} />}
 				<Text variant="header" tone="onAccent">
 					{label}

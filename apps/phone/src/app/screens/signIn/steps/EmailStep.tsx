@@ -1,6 +1,4 @@
-import { emailField } from '@bim/domain';
 import type { SignInFlow } from '@bim/state';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../componentUI';
 import { CredentialField } from '../parts/CredentialField';
@@ -9,7 +7,6 @@ import { SubmitButton } from '../parts/SubmitButton';
 
 export function EmailStep({ flow: { form, submit }, endedByServer }: { flow: SignInFlow; endedByServer: boolean }) {
 	const { t } = useTranslation('signIn');
-	const email = useWatch({ control: form.control, name: 'email' });
 
 	return (
 		<>
@@ -24,7 +21,7 @@ export function EmailStep({ flow: { form, submit }, endedByServer }: { flow: Sig
 				enterKeyHint="next"
 				onSubmitEditing={submit}
 			/>
-			<SubmitButton label={t('continue')} isReady={emailField.safeParse(email).success} onPress={submit} />
+			<SubmitButton label={t('continue')} onPress={submit} />
 		</>
 	);
 }

@@ -12,7 +12,7 @@ import { TextButton } from '../parts/TextButton';
 export function PasswordStep({ flow }: { flow: SignInFlow }) {
 	const { t } = useTranslation('signIn');
 	const { form, problem, isBusy, resetSent, resendInSeconds } = flow;
-	const [email, password] = useWatch({ control: form.control, name: ['email', 'password'] });
+	const email = useWatch({ control: form.control, name: 'email' });
 	const [isShown, setShown] = useState(false);
 	const resendLabel = resendInSeconds ? t('resendIn', { seconds: resendInSeconds }) : t('resend');
 
@@ -45,7 +45,7 @@ export function PasswordStep({ flow }: { flow: SignInFlow }) {
 			/>
 			{!!problem && <Banner kind="error" message={problem} />}
 			{resetSent && !problem && <Banner message={t('resetSent', { email })} />}
-			<SubmitButton label={t('submit')} isReady={!!password} isBusy={isBusy} onPress={flow.submit} />
+			<SubmitButton label={t('submit')} isBusy={isBusy} onPress={flow.submit} />
 			<View>
 				<TextButton label={resetSent ? resendLabel : t('forgot')} disabled={isBusy || resendInSeconds > 0} onPress={flow.requestReset} />
 				<TextButton label={t('otherEmail')} disabled={isBusy} onPress={flow.changeEmail} />
