@@ -10,9 +10,9 @@ import { useStyles } from './styles';
 export function HoverActions({ message }: { message: Message }) {
 	const { t } = useTranslation('chat');
 	const styles = useStyles();
-	const { canWrite, reply, showMenu, myId } = useConversationScope();
+	const { canWrite, reply, showMenu } = useConversationScope();
 	return (
-		<View style={[styles.hoverBar, message.senderId === myId && styles.clearOfStatus]}>
+		<View style={styles.hoverBar}>
 			{canWrite && isLive(message) && (
 				<Touchable feedback="fill" aria-label={t('actions.reply')} onPress={() => reply(message)} style={styles.hoverButton}>
 					<Icon name="reply" size={18} tone="muted" />

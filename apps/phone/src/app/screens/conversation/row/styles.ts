@@ -109,7 +109,6 @@ export const useStyles = themedStyles((palette) => {
 			borderColor: palette.border,
 			backgroundColor: palette.raised
 		},
-		clearOfStatus: { right: 104 },
 		hoverButton: { width: 36, height: 24, alignItems: 'center', justifyContent: 'center' },
 
 		notice: { flexDirection: 'row', paddingTop: space.lg, paddingBottom: 2, paddingRight: CLEAR_AT_RIGHT },
