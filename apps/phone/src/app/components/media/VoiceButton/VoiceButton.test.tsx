@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
-import { Linking } from 'react-native';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import { Linking, Platform } from 'react-native';
 import { VoiceButton } from '.';
 import { renderScreen } from '../../../../testing/render';
 import { releaseCapture } from '../../../platform/media-file';
@@ -19,6 +19,7 @@ const mockRecorder = {
 jest.mock('expo-audio', () => ({
 	RecordingPresets: jest.requireActual('../../../../../../../node_modules/expo-audio/src/RecordingConstants').RecordingPresets,
 	useAudioRecorder: () => mockRecorder,
+	getRecordingPermissionsAsync: jest.fn(async () => ({ granted: false })),
 	requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
 	setAudioModeAsync: jest.fn()
 }));
@@ -69,6 +70,15 @@ test('a tap goes on recording, which pauses at five minutes until the next tap s
 	await waitFor(() => expect(mockSend.mock.calls).toMatchObject([[{ durationSec: 300 }]]));
 });
 
+test('a recording that iOS has ended can still be sent', async () => {
+	await pressMicrophone();
+	await speakFor(7000);
+	await speakFor(0);
+	await fireEvent.press(sendButton());
+
+	await waitFor(() => expect(mockSend.mock.calls).toMatchObject([[{ durationSec: 7 }]]));
+});
+
 test.each([
 	['sliding left', () => fireEvent(sendButton(), 'pressMove', at(240))],
 	['leaving the conversation', () => screen.unmount()]
@@ -90,4 +100,12 @@ test('a refused microphone says so, and leads to Settings', async () => {
 	await fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
 	expect(Linking.openSettings).toHaveBeenCalled();
 	expect(mockRecorder.record).not.toHaveBeenCalled();
+});
+
+test('Android is not asked again for a microphone that it has allowed', async () => {
+	getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: true });
+	await pressMicrophone();
+
+	await screen.findByRole('timer');
+	expect(requestRecordingPermissionsAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
 });

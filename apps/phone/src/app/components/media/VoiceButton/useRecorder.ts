@@ -1,10 +1,11 @@
 import { LIMITS, SECOND_MS } from '@bim/domain';
 import { useNavigation } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
+import { clamp, noop } from 'es-toolkit';
 import type { RecordingOptions } from 'expo-audio';
-import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { getRecordingPermissionsAsync, RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { toast } from '../../../componentUI';
 import { capturedRecording, releaseCapture } from '../../../platform/media-file';
 import type { Capture } from '../../../platform/media-picker';
@@ -12,6 +13,12 @@ import type { Capture } from '../../../platform/media-picker';
 // The low preset would be AMR on Android, which neither iOS nor browsers play.
 const SPEECH: RecordingOptions = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
 const TICK_MS = 100;
+
+async function mayRecord(): Promise<boolean> {
+	// Asking sends an Android app to the background even when it has the permission, which interrupts the press and shows the app lock.
+	if (Platform.OS === 'android' && (await getRecordingPermissionsAsync()).granted) return true;
+	return (await requestRecordingPermissionsAsync()).granted;
+}
 
 /** Records one voice message at a time, which is never sent unasked: at the limit, or under another screen, it pauses and waits. */
 export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
@@ -24,10 +31,11 @@ export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 	// Gestures come faster than renders, and the microphone takes a moment to open and to close.
 	const phase = useRef<'closed' | 'opening' | 'open' | 'closing'>('closed');
 
-	const recordedSeconds = () => Math.min(Math.round(recorder.getStatus().durationMillis / SECOND_MS), LIMITS.voiceSeconds);
+	// On iOS, playing a message ends the recording, whose length then reads as zero.
+	const recordedSeconds = () => clamp(Math.round(recorder.getStatus().durationMillis / SECOND_MS), seconds, LIMITS.voiceSeconds);
 
 	async function open(): Promise<boolean> {
-		if (!(await requestRecordingPermissionsAsync()).granted) return false;
+		if (!(await mayRecord())) return false;
 		await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
 		await recorder.prepareToRecordAsync(SPEECH);
 		recorder.record();
@@ -52,7 +60,6 @@ export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 	function opened(isAllowed: boolean) {
 		if (isAllowed && phase.current === 'closing') return void close(false).catch(noop);
 		phase.current = isAllowed ? 'open' : 'closed';
-		setSeconds(0);
 		setIsPaused(false);
 		setState(isAllowed ? 'recording' : 'refused');
 	}
@@ -60,6 +67,7 @@ export function useRecorder(onRecorded: (capture: Capture) => Promise<void>) {
 	function start() {
 		if (phase.current !== 'closed') return;
 		phase.current = 'opening';
+		setSeconds(0);
 		open().then(opened, () => {
 			phase.current = 'closed';
 			toast.error(t('voice.failed'));
