@@ -12,7 +12,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { ListCell } from '../../../components/ListCell';
 import { EmptyState, SkeletonRows } from '../../../componentUI';
 import { useToday } from '../../conversation/text/useToday';
@@ -77,6 +77,7 @@ export function ChatList({ query, openId, header, whenEmpty, onPick, onOptions }
 			onEndReached={hasMore ? () => void dispatch(loadMoreChats()) : undefined}
 			maintainVisibleContentPosition={STAY_AT_TOP}
 			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
 			contentContainerStyle={styles.chats}
 		/>
 	);
