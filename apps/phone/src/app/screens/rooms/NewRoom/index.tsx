@@ -37,6 +37,7 @@ export function NewRoomScreen() {
 
 	return (
 		<Screen
+			aboveKeyboard
 			title={t('new.title')}
 			actions={<Button kind="plain" label={t('new.create')} busy={form.formState.isSubmitting} onPress={() => void create()} />}
 		>
