@@ -44,7 +44,6 @@ function Pin({ conversationId, messageId }: { conversationId: string; messageId:
 export function PinnedMessagesScreen({ route }: ScreenProps<'PinnedMessages'>) {
 	const { conversationId } = route.params;
 	const { t } = useTranslation('chat');
-	const styles = useStyles();
 	const isLoading = useOpenConversation(conversationId) === 'loading';
 	const pinnedIds = useAppSelector((state) => selectPinnedMessageIds(state, conversationId));
 	const latestFirst = useMemo(() => [...pinnedIds].reverse(), [pinnedIds]);
