@@ -1,5 +1,6 @@
 import { storedMessages, twoColleagues } from '../../emulator/messaging/scenes';
 import { sendText } from '../../support/people';
+import { storageOf } from '../security/browser-storage';
 import { expect, test } from '../support/fixtures';
 import { actOn, chatRow, composer, goBack, messageRow, openChat, send, statusOf } from './chat-page';
 
@@ -57,7 +58,7 @@ test('messages and drafts outlast a poor signal and a killed app', async ({ open
 
 	await test.step('after a kill with no server in reach, the history and the draft are back', async () => {
 		await openChat(ada, 'Ben Ito');
-		const storedDrafts = () => ada.evaluate(() => Object.entries(localStorage).find(([key]) => key.includes('drafts'))?.[1]);
+		const storedDrafts = async () => (await storageOf(ada))['bim-settings/entries']['sealed/persist:drafts'];
 		const before = await storedDrafts();
 		await composer(ada).fill('about Friday');
 		await expect.poll(storedDrafts).not.toBe(before);

@@ -1,12 +1,3 @@
-import type { DeviceStorage } from '@bim/client';
-import { clear, createStore, del, get, keys, set } from 'idb-keyval';
+import { indexedStorage } from './indexed-storage.web';
 
-const entries = createStore('bim-history', 'entries');
-
-export const cacheStorage: DeviceStorage = {
-	getItem: async (name) => (await get<string>(name, entries)) ?? null,
-	setItem: (name, value) => set(name, value, entries),
-	removeItem: (name) => del(name, entries),
-	getAllKeys: () => keys<string>(entries),
-	clear: () => clear(entries)
-};
+export const cacheStorage = indexedStorage('bim-history');

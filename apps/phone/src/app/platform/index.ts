@@ -1,5 +1,4 @@
 import type { Platform } from '@bim/state';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { cacheStorage } from './cache-storage';
@@ -9,13 +8,14 @@ import { watchForeground, watchNetwork } from './device-state';
 import { importKey, keyVault } from './keys';
 import { media } from './media';
 import { notifier } from './notifier';
+import { settingsStorage } from './settings-storage';
 
 export const platform: Platform = {
 	deviceName: deviceName(),
 	randomId: randomUUID,
 	importKey,
 	deviceKey: deviceKeyIn(keyVault),
-	settingsStorage: AsyncStorage,
+	settingsStorage,
 	cacheStorage,
 	watchNetwork,
 	watchForeground,

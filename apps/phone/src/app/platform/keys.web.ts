@@ -1,5 +1,5 @@
 import type { CipherKey, ImportKey } from '@bim/state';
-import { createStore, del, update } from 'idb-keyval';
+import { createStore, del, get, update } from 'idb-keyval';
 import type { KeyVault } from './device-key';
 
 const NAME = 'device-key';
@@ -31,12 +31,15 @@ const cipherOver = (key: CryptoKey): CipherKey => ({
 
 export const importKey: ImportKey = async (rawKey) => cipherOver(await crypto.subtle.importKey('raw', unshared(rawKey), ALGORITHM, false, USES));
 
+async function makeKey(): Promise<CryptoKey> {
+	let key = await crypto.subtle.generateKey({ name: ALGORITHM, length: 256 }, false, USES);
+	// One transaction, so that two tabs agree on the key.
+	await update<CryptoKey>(NAME, (stored) => (key = stored ?? key), keys);
+	return key;
+}
+
 export const keyVault: KeyVault = {
-	async open() {
-		let key = await crypto.subtle.generateKey({ name: ALGORITHM, length: 256 }, false, USES);
-		// One transaction, so that two tabs agree on the key.
-		await update<CryptoKey>(NAME, (stored) => (key = stored ?? key), keys);
-		return cipherOver(key);
-	},
+	// Opening an existing key must write nothing, or a full device could not start.
+	open: async () => cipherOver((await get<CryptoKey>(NAME, keys)) ?? (await makeKey())),
 	empty: () => del(NAME, keys)
 };
