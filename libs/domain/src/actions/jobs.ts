@@ -10,6 +10,7 @@ const jobView = z.object({
 	total: z.int().nullable().describe('How much there is to do, where that is known'),
 	phase: z.string().nullable(),
 	error: z.string().nullable(),
+	isInterrupted: z.boolean().describe('Its runner has stopped without a word, and the sweep has yet to start another'),
 	createdAt: millisField,
 	updatedAt: millisField
 });

@@ -1,11 +1,16 @@
 import type { JobView } from '@bim/domain';
-import { forbidden } from '@bim/domain';
+import { forbidden, MINUTE_MS } from '@bim/domain';
 import type { Subject } from '../core/subject';
 import type { JobDoc } from './job';
 import { jobsOf } from './job';
 
+/** Far longer than a step takes. */
+const LONGEST_SILENCE_MS = MINUTE_MS;
+
 function viewOf(id: string, { kind, state, counts, total, phase, error, createdAt, updatedAt }: JobDoc): JobView {
-	return { id, kind, state, counts, total, phase, error, createdAt: createdAt.toMillis(), updatedAt: updatedAt.toMillis() };
+	const isMeantToMove = state === 'running' && phase !== 'waiting' && !error;
+	const isInterrupted = isMeantToMove && Date.now() - updatedAt.toMillis() > LONGEST_SILENCE_MS;
+	return { id, kind, state, counts, total, phase, error, isInterrupted, createdAt: createdAt.toMillis(), updatedAt: updatedAt.toMillis() };
 }
 
 export const jobProgress: Subject = {

@@ -26,9 +26,10 @@ export interface JobProgress {
 	totals: Fact[];
 }
 
-function storyOf(desk: Desk, kind: JobKind, { state, phase, error, updatedAt }: JobView): string {
+function storyOf(desk: Desk, kind: JobKind, { state, phase, error, isInterrupted, updatedAt }: JobView): string {
 	if (state === 'done') return t('job.finished', { time: desk.timeOf(updatedAt) });
 	if (error) return state === 'failed' ? error : t('job.retrying', { error });
+	if (isInterrupted) return t('job.interrupted');
 	return t(`job.doing.${phase === 'waiting' || phase === 'verifying' ? phase : kind}`);
 }
 
