@@ -26,6 +26,7 @@ const LABEL = 'label';
 const nameOf = (id: string, piece: number | typeof LABEL) => `${id}.${piece}`;
 const idIn = (name: string) => name.slice(0, name.lastIndexOf('.'));
 const gone = () => new Refusal('invalid', 'This file is no longer on this device.', 'mediaId');
+const noRoom = () => new Refusal('invalid', 'This device has no room for the file. Free some space, then try again.', 'file');
 
 /** Keeps files on the device, sealed under its key: those that await upload, and the downloads. */
 export class DeviceMediaStore implements MediaStore {
@@ -91,7 +92,13 @@ export class DeviceMediaStore implements MediaStore {
 	private async seal(name: string, clear: Uint8Array): Promise<void> {
 		const { data } = await sealBytes(await this.keys(), ['device-media', name], clear);
 		if (this.signal?.aborted) throw new AbortError();
-		await this.disk.write(name, data);
+		try {
+			await this.disk.write(name, data);
+		} catch {
+			// The parts so far are of no use, and hold the last of the room.
+			await this.remove(idIn(name));
+			throw noRoom();
+		}
 	}
 
 	private async unseal(name: string): Promise<Uint8Array> {

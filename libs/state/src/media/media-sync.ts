@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { difference } from 'es-toolkit';
 import { selectOrganisation } from '../account/account.slice';
-import { deviceChanged, selectStorageFailed } from '../account/device.slice';
+import { deviceChanged } from '../account/device.slice';
 import { restoreOutbox } from '../chat/outbox/outbox-storage';
 import { selectUnsentMediaIds } from '../chat/outbox/outbox.slice';
 import type { AppState, AppSync } from '../messenger/types';
@@ -20,9 +20,9 @@ export const mediaSync: AppSync = ({ services, dispatch, getState, onChange }) =
 	async function start() {
 		services.platform.media.closeAll();
 		const storedIds = await mediaStoresOf(services).device.ids();
-		await dispatch(restoreOutbox());
+		const hasOutbox = await dispatch(restoreOutbox());
 		// Without the outbox there is no telling which files still have to be sent.
-		if (selectStorageFailed(getState()) || services.signal.aborted) return;
+		if (!hasOutbox || services.signal.aborted) return;
 
 		// An unlisted file was cut short, or its list was dropped with the history of a device that stayed offline too long.
 		removeUnlessUnsent(difference(storedIds, Object.keys(selectCachedFiles(getState()))));

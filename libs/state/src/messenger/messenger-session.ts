@@ -14,6 +14,7 @@ import { startSync } from '../core/sync';
 import { mediaSync } from '../media/media-sync';
 import { PERSONAL_SYNCS } from '../personal/syncs';
 import { Session } from '../session/session';
+import { storageRecoverySync } from '../storage/recovery-sync';
 import { SealedStorage } from '../storage/sealed-storage';
 import type { Platform } from './platform';
 import { messengerReducers } from './reducers';
@@ -61,7 +62,7 @@ async function openStore(core: CoreServices, platform: Platform): Promise<AppSto
 		const persistor = persistStore(store, null, rehydrated);
 		startSync(store, ({ onChange }) => onChange(selectIsForeground, (isForeground) => void (isForeground || persistor.flush())));
 	});
-	for (const sync of [platformSync, accountSync, ...CHAT_SYNCS, mediaSync, ...PERSONAL_SYNCS]) startSync(store, sync);
+	for (const sync of [platformSync, storageRecoverySync, accountSync, ...CHAT_SYNCS, mediaSync, ...PERSONAL_SYNCS]) startSync(store, sync);
 	return store;
 }
 

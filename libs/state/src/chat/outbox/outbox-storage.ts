@@ -9,16 +9,23 @@ import { entriesSet, entryRemoved, ownMediaIdOf, selectEntries, selectEntry } fr
 /** Each message is stored under a name of its own, so that two browser tabs cannot overwrite each other's. */
 const PREFIX = 'outbox/';
 
-const storageOf = perSignIn((): { restored?: Promise<void>; unstoredIds: Set<string> } => ({ unstoredIds: new Set() }));
+const restoreOf = perSignIn((): { outcome?: Promise<boolean> } => ({}));
 
-/** Reads what an earlier run left unsent, once. New messages wait for it, so that they queue behind. */
-export function restoreOutbox(): AppThunk<Promise<void>> {
-	return (dispatch, _getState, services) => {
+/** Reads what an earlier run left unsent. New messages wait for it, so that they queue behind. After a `false`, the next call tries again. */
+export function restoreOutbox(): AppThunk<Promise<boolean>> {
+	return (dispatch, getState, services) => {
 		async function restore() {
 			const names = await services.settings.names(PREFIX);
-			dispatch(entriesSet(compact(await Promise.all(names.map((name) => services.settings.read<OutboxEntry>(name))))));
+			const stored = compact(await Promise.all(names.map((name) => services.settings.read<OutboxEntry>(name))));
+			dispatch(entriesSet(stored.filter(({ id }) => !selectEntry(getState(), id))));
+			return true;
 		}
-		return (storageOf(services).restored ??= restore().catch(() => void dispatch(deviceChanged({ storageFailed: true }))));
+		function giveUp() {
+			delete restoreOf(services).outcome;
+			dispatch(deviceChanged({ storageFailed: true }));
+			return false;
+		}
+		return (restoreOf(services).outcome ??= restore().catch(giveUp));
 	};
 }
 
@@ -33,8 +40,9 @@ export function saveEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
 		try {
 			await written;
 		} catch {
-			storageOf(services).unstoredIds.add(entry.id);
 			dispatch(deviceChanged({ storageFailed: true }));
+			// The copy from before it was cancelled would be sent after a restart.
+			if (entry.isCancelled) await services.settings.dropOutdated(PREFIX + entry.id).catch(noop);
 		}
 	};
 }
@@ -51,7 +59,7 @@ export function removeEntry(id: string): AppThunk {
 export function checkEntry(id: string): AppThunk<Promise<OutboxEntry | undefined>> {
 	return async (dispatch, getState, services) => {
 		const stored = await services.settings.read<OutboxEntry>(PREFIX + id);
-		if (!stored && !storageOf(services).unstoredIds.has(id)) dispatch(entryRemoved(id));
+		if (!stored) dispatch(entryRemoved(id));
 		else if (stored?.isCancelled && selectEntry(getState(), id)) dispatch(entriesSet([stored]));
 		return selectEntry(getState(), id);
 	};

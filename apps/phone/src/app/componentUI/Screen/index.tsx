@@ -6,6 +6,7 @@ import { screenColumn } from '../../theme/shared-styles';
 import type { HeaderProps } from '../Header';
 import { Header } from '../Header';
 import { OfflineBar } from './OfflineBar';
+import { StorageWarning } from './StorageWarning';
 import { useStyles } from './styles';
 import { useBottomClearance } from './useBottomClearance';
 
@@ -33,6 +34,7 @@ export function Screen({ header, backdrop, fullWidth, bottomInset = true, aboveK
 		<View style={[styles.screen, backdrop && styles.backdrop, safeArea]}>
 			{header === undefined ? <Header {...headerProps} /> : header}
 			<OfflineBar />
+			<StorageWarning />
 			{aboveKeyboard ? (
 				<KeyboardAvoidingView behavior="padding" automaticOffset style={styles.content}>
 					{content}

@@ -5,6 +5,7 @@ export const useStyles = themedStyles((palette) => ({
 	screen: { flex: 1, backgroundColor: palette.surface },
 	backdrop: { backgroundColor: palette.backdrop },
 	content: { flex: 1 },
+	warning: { borderRadius: 0 },
 	offline: {
 		flexDirection: 'row',
 		alignItems: 'center',

@@ -1,4 +1,4 @@
-import { askPushPermission, selectPushPermission, selectSettingsRefused, selectStorageFailed, useAppDispatch, useAppSelector } from '@bim/state';
+import { askPushPermission, selectPushPermission, selectSettingsRefused, useAppDispatch, useAppSelector } from '@bim/state';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Banner } from '../../componentUI';
@@ -19,12 +19,10 @@ function PermissionBanner() {
 export function Notices() {
 	const { t } = useTranslation('settings');
 	const wasRefused = useAppSelector(selectSettingsRefused);
-	const storageFailed = useAppSelector(selectStorageFailed);
 
 	return (
 		<>
 			{wasRefused && <Banner kind="error" message={t('refused')} />}
-			{storageFailed && <Banner kind="error" message={t('storageFailed')} />}
 			<PermissionBanner />
 		</>
 	);
