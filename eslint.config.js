@@ -55,7 +55,7 @@ export default defineConfig(
 			'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }]
 		}
 	},
-	{ files: ['{tools,bench,apps/cli}/**'], rules: { 'no-console': 'off' } },
+	{ files: ['{tools,bench,tests/faults,apps/cli}/**'], rules: { 'no-console': 'off' } },
 	{
 		files: ['**/*.cjs', 'apps/phone/*.js', 'apps/phone/**/*.test.{ts,tsx}', 'apps/phone/src/testing/**'],
 		languageOptions: { globals: globals.jest },

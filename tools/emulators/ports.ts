@@ -20,7 +20,7 @@ const USUAL_PORTS = {
 const LARGEST_OFFSET = 50_000;
 
 /** Each use has ports of its own, so that all can run at once. */
-const SHIFT_BY_USE = { start: 0, test: 10, secondTest: 20, bench: 30 };
+const SHIFT_BY_USE = { start: 0, test: 10, secondTest: 20, bench: 30, faults: 40, endurance: 50 };
 
 export type Use = keyof typeof SHIFT_BY_USE;
 export type Ports = typeof USUAL_PORTS;

@@ -4,6 +4,7 @@ import { downloadFile, samplePhoto, sampleVideo } from '../../support/media';
 import { addColleague, newOrganisation } from '../../support/people';
 import { button, goBack, messageRow, openChat, send } from '../chat/chat-page';
 import { expect, test } from '../support/fixtures';
+import { attach, pickFile } from './attaching';
 
 const WAV_BYTES_PER_SECOND = 32_000;
 
@@ -15,18 +16,6 @@ async function meetInRoom(openPhone, senderOptions = {}) {
 	const [sender, recipient] = await Promise.all([openPhone(admin, senderOptions), openPhone(ben)]);
 	for (const page of [sender, recipient]) await openChat(page, 'Site visit');
 	return { org, ben, sender, recipient };
-}
-
-async function attach(page, name) {
-	await button(page, 'Attach').click();
-	await expect(page.getByRole('dialog').getByRole('button', { name })).toBeInViewport();
-	await page.getByRole('dialog').getByRole('button', { name }).click();
-	await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function pickFile(page, openPicker, { mime, bytes }) {
-	const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
-	await chooser.setFiles({ name: 'picked', mimeType: mime, buffer: bytes });
 }
 
 const sizeOf = (picture) => picture.evaluate(({ naturalWidth, naturalHeight }) => [naturalWidth, naturalHeight]);
