@@ -6,6 +6,7 @@ import type { ComponentRef, Ref } from 'react';
 import { memo, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { AttachButton, VoiceButton } from '../../../components/media';
 import { IconButton } from '../../../componentUI';
 import { usePalette } from '../../../theme';
@@ -30,6 +31,11 @@ interface Props {
 	autoFocus: boolean;
 	ref: Ref<ComposerHandle>;
 }
+
+const SubmitButton = memo(function SubmitButton({ isEdit, ...rest }: { isEdit: boolean; disabled?: boolean; onPress: () => void }) {
+	const { t } = useTranslation('chat');
+	return <IconButton {...rest} kind="accent" icon={isEdit ? 'check' : 'send'} label={t(isEdit ? 'composer.saveEdit' : 'composer.send')} />;
+});
 
 export const Composer = memo(function Composer({ conversationId, autoFocus, ref }: Props) {
 	const { t } = useTranslation('chat');
@@ -68,8 +74,11 @@ export const Composer = memo(function Composer({ conversationId, autoFocus, ref 
 		return key === 'Enter';
 	}
 
+	// These keep their identity, so that a keystroke renders the field and nothing beside it.
 	const attachButton = useMemo(() => <AttachButton conversationId={conversationId} />, [conversationId]);
 	const voiceButton = useMemo(() => <VoiceButton conversationId={conversationId} />, [conversationId]);
+	const submitLatest = useLatestCallback(submit);
+	const labels = useMemo(() => ({ 'aria-label': t('composer.label'), placeholder: t('composer.placeholder') }), [t]);
 	const platformProps = fieldProps(text, takeKey);
 
 	return (
@@ -82,11 +91,10 @@ export const Composer = memo(function Composer({ conversationId, autoFocus, ref 
 				{!edit && attachButton}
 				<TextInput
 					{...platformProps}
+					{...labels}
 					ref={field}
 					multiline
 					autoFocus={autoFocus}
-					aria-label={t('composer.label')}
-					placeholder={t('composer.placeholder')}
 					placeholderTextColor={palette.muted}
 					value={text}
 					onChangeText={(next) => write({ text: next })}
@@ -94,13 +102,7 @@ export const Composer = memo(function Composer({ conversationId, autoFocus, ref 
 					style={[styles.field, platformProps.style, runsRightToLeft(text) && styles.rightToLeft]}
 				/>
 				{hasText || edit ? (
-					<IconButton
-						kind="accent"
-						icon={edit ? 'check' : 'send'}
-						label={t(edit ? 'composer.saveEdit' : 'composer.send')}
-						disabled={!hasText || length > LIMITS.messageLength || edit?.isSaving}
-						onPress={submit}
-					/>
+					<SubmitButton isEdit={!!edit} disabled={!hasText || length > LIMITS.messageLength || edit?.isSaving} onPress={submitLatest} />
 				) : (
 					voiceButton
 				)}
