@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit';
 import { selectIsOffline } from '../../account/device.slice';
 import { selectMyId } from '../../core/reducers';
 import type { AppState } from '../../messenger/types';
@@ -41,6 +42,12 @@ export function selectMessage(state: AppState, conversationId: string, messageId
 	const foreseen = selectView(state, conversationId)?.foreseen;
 	if (foreseen?.id === messageId && foreseen.updatedAt === held?.updatedAt) return foreseen;
 	return held ?? selectEntry(state, messageId)?.message;
+}
+
+/** Many rows at once, without the reactions that `selectMessage` foresees. */
+export function selectMessages(state: AppState, conversationId: string, messageIds: string[]): Message[] {
+	const history = selectHistory(state, conversationId);
+	return compact(messageIds.map((id) => messageIn(history, id) ?? selectEntry(state, id)?.message));
 }
 
 export function selectHasOlderMessages(state: AppState, conversationId: string): boolean {

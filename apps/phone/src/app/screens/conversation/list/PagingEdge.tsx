@@ -3,19 +3,20 @@ import { ActivityIndicator, View } from 'react-native';
 import { Text, Touchable } from '../../../componentUI';
 import { usePalette } from '../../../theme';
 import { useStyles } from './styles';
+import type { PagingStatus } from './usePaging';
 
 interface Props {
 	hasMore: boolean;
-	hasFailed: boolean;
+	status: PagingStatus;
 	onRetry: () => void;
 }
 
 /** Keeps one height in every state: the list makes up for rows that are added above the reader, but not for a header that changes. */
-export function PagingEdge({ hasMore, hasFailed, onRetry }: Props) {
+export function PagingEdge({ hasMore, status, onRetry }: Props) {
 	const { t } = useTranslation('chat');
 	const styles = useStyles();
 	const palette = usePalette();
-	if (hasMore && hasFailed) {
+	if (hasMore && status === 'failed') {
 		return (
 			<Touchable onPress={onRetry} style={styles.edge}>
 				<Text variant="caption" tone="accentText" weight="600" maxFontSizeMultiplier={1.25} centered>
@@ -24,5 +25,7 @@ export function PagingEdge({ hasMore, hasFailed, onRetry }: Props) {
 			</Touchable>
 		);
 	}
-	return <View style={styles.edge}>{hasMore && <ActivityIndicator aria-label={t('conversation.loadingMore')} color={palette.muted} />}</View>;
+	// A spinner costs frames even while it is scrolled out of sight.
+	const isSpinning = hasMore && status === 'loading';
+	return <View style={styles.edge}>{isSpinning && <ActivityIndicator aria-label={t('conversation.loadingMore')} color={palette.muted} />}</View>;
 }

@@ -19,6 +19,7 @@ import { ListCell } from '../../../components/ListCell';
 import { RestWhileCovered } from '../../../components/RestWhileCovered';
 import { JumpToLatest, JumpToUnread } from './JumpButtons';
 import { PagingEdge } from './PagingEdge';
+import { SCROLLER_PROPS } from './scroller-props';
 import { useStyles } from './styles';
 import { SwipeToReply } from './SwipeToReply';
 import type { TimelineEntry } from './timeline';
@@ -81,10 +82,7 @@ export function TimelineList({ conversationId, landingKey, onJump }: Props) {
 		({ item }: { item: TimelineEntry }) => <TimelineRow entry={item} isSpotlit={item.key === landingKey} />,
 		[landingKey]
 	);
-	const top = useMemo(
-		() => <PagingEdge hasMore={hasOlder} hasFailed={older.hasFailed} onRetry={older.load} />,
-		[hasOlder, older.hasFailed, older.load]
-	);
+	const top = useMemo(() => <PagingEdge hasMore={hasOlder} status={older.status} onRetry={older.load} />, [hasOlder, older.status, older.load]);
 	const landingIndex = landingKey ? entries.findIndex(({ key }) => key === landingKey) : -1;
 
 	return (
@@ -92,6 +90,7 @@ export function TimelineList({ conversationId, landingKey, onJump }: Props) {
 			<SwipeToReply list={list}>
 				<RestWhileCovered>
 					<FlashList
+						{...SCROLLER_PROPS}
 						ref={list}
 						testID="messages"
 						role="region"
@@ -105,7 +104,7 @@ export function TimelineList({ conversationId, landingKey, onJump }: Props) {
 						maintainVisibleContentPosition={HOLD_PLACE}
 						{...(landingIndex >= 0 && { initialScrollIndex: landingIndex, initialScrollIndexParams: ROOM_ABOVE_LANDING })}
 						ListHeaderComponent={top}
-						ListFooterComponent={hasNewer ? <PagingEdge hasMore hasFailed={newer.hasFailed} onRetry={newer.load} /> : null}
+						ListFooterComponent={hasNewer ? <PagingEdge hasMore status={newer.status} onRetry={newer.load} /> : null}
 						onStartReached={hasOlder ? older.load : undefined}
 						onStartReachedThreshold={0.75}
 						onEndReached={hasNewer ? newer.load : undefined}

@@ -2,12 +2,11 @@ import {
 	selectConversation,
 	selectFirstUnreadId,
 	selectHasOlderMessages,
-	selectMessage,
 	selectMessageIds,
+	selectMessages,
 	useAppSelector,
 	useAppStore
 } from '@bim/state';
-import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { createTimeline } from './timeline';
 
@@ -21,8 +20,7 @@ export function useTimeline(conversationId: string) {
 
 	// The messages are read without subscribing to them: a change inside one concerns only its own row.
 	return useMemo(() => {
-		const state = store.getState();
-		const messages = compact(newestFirst.map((id) => selectMessage(state, conversationId, id))).reverse();
+		const messages = selectMessages(store.getState(), conversationId, newestFirst).reverse();
 		return layOut({ messages, hasOlder, isRoom, firstUnreadId });
 	}, [store, layOut, conversationId, newestFirst, hasOlder, isRoom, firstUnreadId]);
 }
