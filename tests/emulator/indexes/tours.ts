@@ -107,7 +107,7 @@ export async function tourClient() {
 	client.watchLeases(link, [id], noop);
 	client.watchMessageChanges(link, id, { since: 0, count: 1 }, noop);
 	client.localPushReceiver(link, noop).onReceive(noop);
-	for (const type of ['direct', 'room']) client.watchSignals(link, { id, type }, noop);
+	client.watchSignals(link, id, undefined, noop);
 
 	await client.fetchConversationPage(link, 1);
 	await client.fetchMembers(link, [id]);

@@ -3,8 +3,7 @@ import { signalsPath } from '@bim/domain';
 import { collection, doc, limit, orderBy, query, serverTimestamp, setDoc } from 'firebase/firestore';
 import type { DeviceLink } from '../database';
 import { databaseOf, loadedFrom } from '../database';
-import { watchQuery } from '../listen';
-import type { Conversation } from './conversations';
+import { watchDocument, watchQuery } from '../listen';
 
 export type Signal = Loaded<SignalDoc>;
 
@@ -14,10 +13,11 @@ const signalsOf = (link: DeviceLink, conversationId: string) => collection(datab
 
 export const ownSignalRef = (link: DeviceLink, conversationId: string) => doc(signalsOf(link, conversationId), link.identity.memberId);
 
-/** Both people's signals in a direct conversation; in a room, those of whoever typed last. */
-export function watchSignals(link: DeviceLink, { id, type }: Pick<Conversation, 'id' | 'type'>, onChange: (signals: Signal[]) => void) {
-	const order = type === 'room' ? [orderBy('typingAt', 'desc')] : [];
-	return watchQuery(query(signalsOf(link, id), ...order, limit(WATCHED_SIGNALS)), ({ docs }) => onChange(docs.map(loadedFrom<SignalDoc>)));
+/** In a direct conversation the partner's signal alone, so that one's own are not read back. In a room, those of whoever typed last. */
+export function watchSignals(link: DeviceLink, conversationId: string, partnerId: string | undefined, onChange: (signals: Signal[]) => void) {
+	const signals = signalsOf(link, conversationId);
+	if (partnerId) return watchDocument<SignalDoc>(doc(signals, partnerId), (signal) => onChange(signal ? [signal] : []));
+	return watchQuery(query(signals, orderBy('typingAt', 'desc'), limit(WATCHED_SIGNALS)), ({ docs }) => onChange(docs.map(loadedFrom<SignalDoc>)));
 }
 
 export const signalTyping = (link: DeviceLink, conversationId: string, isTyping: boolean) =>

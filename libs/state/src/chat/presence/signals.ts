@@ -7,6 +7,7 @@ import type { AppSync, AppThunk } from '../../messenger/types';
 import { perSignIn } from '../background/per-sign-in';
 import { whileListed } from '../background/react-to-each';
 import { serverNow } from '../background/selectors';
+import { selectPartnerId } from '../list/chat-selectors';
 import { selectConversation } from '../list/chats.slice';
 import { selectOpenChatIds } from '../view/view-selectors';
 import { selectPartnerReadAt, selectTypingIds, viewChanged } from '../view/views.slice';
@@ -37,7 +38,7 @@ export function stopTyping(conversationId: string): AppThunk {
 
 function followSignals(id: string): AppThunk<Stop> {
 	return (dispatch, getState, services) => {
-		const type = selectConversation(getState(), id)?.type ?? 'room';
+		const partnerId = selectPartnerId(getState(), id);
 		let expiry: ReturnType<typeof setTimeout> | undefined;
 
 		function showTyping(signals: Signal[]) {
@@ -50,9 +51,9 @@ function followSignals(id: string): AppThunk<Stop> {
 			if (typing.length > 0) expiry = setTimeout(() => showTyping(typing), Math.min(...typing.map(timeLeft)));
 		}
 
-		const stop = watchSignals(services, { id, type }, (signals) => {
+		const stop = watchSignals(services, id, partnerId, (signals) => {
 			const others = signals.filter((signal) => signal.id !== services.identity.memberId);
-			const partnerReadAt = (type === 'direct' && others[0]?.readAt) || 0;
+			const partnerReadAt = (partnerId && others[0]?.readAt) || 0;
 			if (partnerReadAt !== selectPartnerReadAt(getState(), id)) dispatch(viewChanged({ id, changes: { partnerReadAt } }));
 			showTyping(others);
 		});
