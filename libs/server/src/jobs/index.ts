@@ -2,7 +2,7 @@ import type { JobView } from '@bim/domain';
 import { forbidden, MINUTE_MS } from '@bim/domain';
 import type { Subject } from '../core/subject';
 import type { JobDoc } from './job';
-import { jobsOf } from './job';
+import { jobsOf, latestJob } from './job';
 
 /** Far longer than a step takes. */
 const LONGEST_SILENCE_MS = MINUTE_MS;
@@ -21,7 +21,7 @@ export const jobProgress: Subject = {
 			return viewOf(jobId, job);
 		},
 		async 'job.latest'({ org }, { kind }) {
-			const [latest] = (await jobsOf(org).where('kind', '==', kind).orderBy('createdAt', 'desc').limit(1).get()).docs;
+			const latest = await latestJob(org, kind);
 			return { job: latest ? viewOf(latest.id, latest.data()) : null };
 		}
 	}
