@@ -1,6 +1,7 @@
+// `{16,}` would overflow the stack on a run of megabytes.
 const ENCODINGS = [
-	{ name: 'base64', run: /[\w+/-]{16,}/g, offsets: [0, 1, 2, 3] },
-	{ name: 'hex', run: /[0-9a-f]{16,}/gi, offsets: [0, 1] }
+	{ name: 'base64', run: /[\w+/-]{16}[\w+/-]*/g, offsets: [0, 1, 2, 3] },
+	{ name: 'hex', run: /[0-9a-f]{16}[0-9a-f]*/gi, offsets: [0, 1] }
 ];
 const NESTED_ENCODINGS = 2;
 const FILE_SAMPLE_BYTES = 48;
