@@ -31,7 +31,9 @@ const projectFor = (platform) => ({
 	transformIgnorePatterns: [
 		`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`,
 		'/react-native-(reanimated|worklets)/plugin/',
-		'/@react-native/babel-preset/'
+		'/@react-native/babel-preset/',
+		// Already CommonJS, and Firestore's alone is 1.6 MB.
+		'\\.cjs(\\.js)?$'
 	]
 });
 
