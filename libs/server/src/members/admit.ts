@@ -48,6 +48,12 @@ function bindAccounts(org: Org, admissions: Admission[]): Promise<void> {
 	});
 }
 
+/** Each mail is recorded as it goes, so that a job which dies repeats only those that were on their way. */
+async function mailInvitation(org: Org, { memberId, email }: Entrant): Promise<void> {
+	await sendResetMail(email);
+	await memberRecordsOf(org).doc(memberId).update({ invitationError: null, invitationSentAt: FieldValue.serverTimestamp() });
+}
+
 /** The repeat-safe steps after addresses are reserved: account, binding and mail. Errors are also kept on the members' records. */
 export async function admitAll(org: Org, entrants: Entrant[], { invite }: { invite: boolean }): Promise<Admission[]> {
 	if (entrants.length === 0) return [];
@@ -60,12 +66,11 @@ export async function admitAll(org: Org, entrants: Entrant[], { invite }: { invi
 		admission.authUserId = await ensureAuthAccount(account);
 	});
 	await bindAccounts(org, admissions);
-	if (invite) await advance(admissions, ({ email }) => sendResetMail(email));
+	if (invite) await advance(admissions, (admission) => mailInvitation(org, admission));
 
 	const batch = firestore().batch();
 	for (const { memberId, error } of admissions) {
-		const sent = invite && !error && { invitationSentAt: FieldValue.serverTimestamp() };
-		if (sent || error) batch.update(memberRecordsOf(org).doc(memberId), { invitationError: error, ...sent });
+		if (error) batch.update(memberRecordsOf(org).doc(memberId), { invitationError: error });
 	}
 	await batch.commit();
 	return admissions;
