@@ -46,6 +46,20 @@ it("goes on from a stalled runner's cursor once its lease ends, and ignores that
 	expect(await stored()).toMatchObject({ state: 'done', counts: { numbers: 5 } });
 });
 
+it('gives up on a job whose runner dies every time', async () => {
+	const neverEnds = vi.fn(() => new Promise(() => {}));
+	const { ref, run, stored } = await countingJob(neverEnds);
+	for (let deaths = 1; deaths <= 10; deaths++) {
+		void run();
+		await expect.poll(() => neverEnds.mock.calls.length).toBe(deaths);
+		await ref.update({ dueAt: Timestamp.fromMillis(0) });
+	}
+
+	await run();
+
+	expect(await stored()).toMatchObject({ state: 'failed', dueAt: null });
+});
+
 it('tries a step again after it throws, and logs nothing that the error says', async () => {
 	const logged = vi.spyOn(console, 'error').mockImplementation(() => {});
 	const { run, stored } = await countingJob(vi.fn().mockRejectedValueOnce(new Error('a private word')));

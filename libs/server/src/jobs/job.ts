@@ -8,7 +8,7 @@ export interface JobDoc<Cursor = unknown> extends Pick<JobView, 'kind' | 'state'
 	/** All that the next step needs to know: what was asked for, and how far the work has come. */
 	cursor: Cursor;
 	createdBy: string;
-	/** Steps that threw since the last one that did not. */
+	/** Steps that threw and runners that died, since the last step that finished. */
 	failures: number;
 	/** When a runner may next take the job: the end of a lease or of a wait. Null once it has ended. */
 	dueAt: StoredTime | null;

@@ -14,10 +14,16 @@ const LEASE_MS = 2 * MINUTE_MS;
 const TURN_MS = LONGEST_FUNCTION_MS - LEASE_MS;
 const LONGEST_PAUSE_MS = 30 * SECOND_MS;
 const MOST_FAILURES = 10;
+const UNEXPECTED_FAULT = 'The server met an unexpected fault.';
 
 interface Progress {
 	change: Partial<JobDoc>;
 	waitMs: number;
+}
+
+/** Counts a failure in advance, which a finished step clears: a job that kills its runner every time must also come to an end. */
+function takeLease({ failures }: JobDoc): Progress {
+	return { change: failures < MOST_FAILURES ? { failures: failures + 1 } : { state: 'failed', error: UNEXPECTED_FAULT }, waitMs: 0 };
 }
 
 async function takeStep(kind: JobKind, job: RunningJob<unknown>, failures: number): Promise<Progress> {
@@ -26,7 +32,7 @@ async function takeStep(kind: JobKind, job: RunningJob<unknown>, failures: numbe
 		return { change: { error: null, ...change, counts: addCounts(job.counts, counted), failures: 0 }, waitMs };
 	} catch (error) {
 		logFailure(`A step of the job ${kind.name}`, error);
-		const message = error instanceof Refusal ? error.message : 'The server met an unexpected fault.';
+		const message = error instanceof Refusal ? error.message : UNEXPECTED_FAULT;
 		const state = failures + 1 < MOST_FAILURES ? 'running' : 'failed';
 		return { change: { state, error: message, failures: failures + 1 }, waitMs: 2 ** failures * SECOND_MS };
 	}
@@ -44,7 +50,7 @@ export async function advanceJob(kinds: JobKind[], org: Org, id: string): Promis
 
 	const turnEndsAt = Date.now() + TURN_MS;
 	let lastUpdateTime = snapshot.updateTime;
-	let progress: Progress = { change: {}, waitMs: 0 };
+	let progress = takeLease(job);
 	for (;;) {
 		const { change, waitMs } = progress;
 		const hasEnded = (change.state ?? 'running') !== 'running';
