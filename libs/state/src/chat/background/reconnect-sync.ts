@@ -5,7 +5,8 @@ import type { AppSync } from '../../messenger/types';
 
 /** Tries the server at once when the network, or the person, comes back. */
 export const reconnectSync: AppSync = ({ services, getState, onChange }) => {
-	const retryOnReturn = (hasReturned: boolean) => void (hasReturned && selectIsOffline(getState()) && reconnect(services).catch(noop));
+	const isCutOff = () => selectHasNetwork(getState()) && selectIsOffline(getState());
+	const retryOnReturn = (hasReturned: boolean) => void (hasReturned && isCutOff() && reconnect(services).catch(noop));
 	onChange(selectHasNetwork, retryOnReturn);
 	onChange(selectIsForeground, retryOnReturn);
 };
