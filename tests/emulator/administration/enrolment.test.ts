@@ -1,11 +1,10 @@
 import { callerOver, connectInMemory, requestPasswordReset } from '@bim/client';
 import { BOT_MEMBER_ID, DAY_MS, directConversationId, toLoaded } from '@bim/domain';
-import { auth, createOrganisation, newMasterSecret, sweepOrg } from '@bim/server';
+import { auth, createOrganisation, newMasterSecret, openMessage, sweepOrg } from '@bim/server';
 import { range } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'firebase/auth';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
-import { openMessage } from '../../../libs/server/src/messages/stage-message';
 import { backend } from '../../support/backend';
 import { PASSWORD, setPasswordFromMail } from '../../support/mail';
 import { addColleague, newEmail, newOrganisation, signIn } from '../../support/people';

@@ -8,6 +8,7 @@ const MESSAGES = Number(process.env.BIM_MODEL_MESSAGES ?? 40);
 const FIRST_SEED = Number(process.env.BIM_MODEL_SEED ?? 1);
 const IS_LONG_RUN = 'BIM_MODEL_MESSAGES' in process.env;
 const [STORIES_AT_ONCE, LONGEST_BURST] = IS_LONG_RUN ? [3, 30] : [1, 5];
+const LIMITS_OF_RUN = { timeout: 180_000 + MESSAGES * 1000, ...(IS_LONG_RUN && { retry: 0 }) };
 
 const device = fc.nat(DEVICES - 1);
 const conversation = fc.nat(CONVERSATIONS - 1);
@@ -28,7 +29,7 @@ const anyStep = fc.oneof(
 );
 const stretch = fc.array(anyStep, { minLength: 30, maxLength: 45 });
 
-it('loses, doubles and reorders nothing, and keeps every badge right, on a bad network', { timeout: 180_000 + MESSAGES * 1000 }, async () => {
+it('loses, doubles and reorders nothing, and keeps every badge right, on a bad network', LIMITS_OF_RUN, async () => {
 	const totals = { messages: 0, checkedMessages: 0, cancelled: 0, failed: 0, faults: 0, offlineSpells: 0, restarts: 0, checks: 0 };
 
 	const holdsThrough = fc.asyncProperty(fc.noBias(fc.tuple(stretch, stretch)), async (stretches) => {
