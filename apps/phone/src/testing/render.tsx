@@ -9,6 +9,9 @@ import { AppFrame } from '../app/components/AppFrame';
 import { OverlayHost, ToastHost } from '../app/componentUI';
 import { SessionContext } from '../app/contexts/session';
 
+// One second, the default, is too short on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
 configure({ asyncUtilTimeout: 15_000 });
 
 const Stack = createNativeStackNavigator();

@@ -45,6 +45,8 @@ async function openConversation({ chat = {}, given = [], call = undefined } = {}
 		givenChat({ id: 'chat', type: 'direct', memberIds: ['me', 'ben'], ...chat }),
 		...given
 	);
+	// The list draws its rows over several frames, from the bottom up.
+	await waitFor(() => expect(screen.queryAllByTestId('message')).toHaveLength(selectMessageIds(rendered.store.getState(), 'chat').length));
 	const newest = (state = rendered.store.getState()) => selectMessage(state, 'chat', selectMessageIds(state, 'chat')[0]);
 	return { ...rendered, apply, newest };
 }
