@@ -111,7 +111,7 @@ export function Pages<Row>({ pages, empty, children }: PagesProps<Row> & { child
 			{(rows) => (
 				<>
 					{rows.length > 0 ? children(rows) : empty}
-					<Pager {...pages} rows={rows.length} />
+					<Pager {...pages} rows={pages.isStale ? 0 : rows.length} />
 				</>
 			)}
 		</Awaited>
