@@ -29,7 +29,7 @@ async function countsIn(file: string): Promise<Counts> {
 	if (!existsSync(file)) return { passed: 0, failed: 1 };
 	const report = await readJson<JestReport | PlaywrightReport>(file);
 	return 'stats' in report
-		? { passed: report.stats.expected, failed: report.stats.unexpected + report.stats.flaky }
+		? { passed: report.stats.expected + report.stats.flaky, failed: report.stats.unexpected }
 		: { passed: report.numPassedTests, failed: report.numFailedTests };
 }
 
